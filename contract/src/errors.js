@@ -1,0 +1,20 @@
+/** Every error code the API answers with, and its HTTP status. */
+export const ERROR_STATUS = {
+  invalid: 400,
+  signed_out: 401,
+  wrong_credentials: 401,
+  forbidden: 403,
+  suspended: 403,
+  username_required: 403,
+  topic_locked: 403,
+  poll_closed: 403,
+  not_found: 404,
+  taken: 409,
+  already_voted: 409,
+  already_sent: 409,
+  conflict: 409,
+  too_large: 413,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+};

@@ -1,0 +1,13 @@
+export * from "./errors.js";
+export * from "./items.js";
+export * from "./limits.js";
+export * from "./messages.js";
+export * from "./paths.js";
+export * from "./richText.js";
+export * from "./text.js";
+export * as schemas from "./schemas/index.js";
+export { ACCENTS, ROLES, THEMES } from "./schemas/accounts.js";
+export { ENTITY_TYPES } from "./schemas/entities.js";
+export { FEED_SOURCES } from "./schemas/feed.js";
+export { FORUM_TYPES } from "./schemas/forums.js";
+export { CATEGORY_NAMES } from "./schemas/news.js";

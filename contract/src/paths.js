@@ -1,0 +1,20 @@
+/** Each `targetPath`: a deep link on a phone, and the same path in a browser. */
+export const paths = {
+  article: (id) => `/article/${id}`,
+  entity: (type, id) => `/${type}/${id}`,
+  forum: (id) => `/forum/${id}`,
+  member: (id) => `/member/${id}`,
+  topic: (id) => `/topic/${id}`,
+  post: (topicId, postId) => `/topic/${topicId}?post=${postId}`,
+};
+
+export const MEDIA_ID_PATTERN = /^[0-9a-f]{32}$/;
+
+/** `variant` is a key of PICTURE_SIZES, or "video". */
+export const mediaPath = (id, variant) => `/api/media/${id}/${variant}`;
+
+/** The upload that a URL points at, whichever host name it was read through, or null. */
+export const mediaIdOf = (url) => /\/api\/media\/([0-9a-f]{32})\/[a-z]+$/.exec(url)?.[1] ?? null;
+
+/** The same upload in another size. */
+export const mediaVariant = (url, variant) => mediaPath(mediaIdOf(url), variant);

@@ -1,0 +1,23 @@
+import { z } from "zod";
+import { LIMITS } from "../limits.js";
+import { plainText } from "../text.js";
+import { cardOf, count, cursorQuery, id } from "./common.js";
+
+export const FORUM_TYPES = ["show", "actor", "movie", "channel"];
+
+export const forumsQuery = cursorQuery.extend({
+  type: z.enum(FORUM_TYPES).optional(),
+  q: plainText("The search", LIMITS.searchText).optional(),
+});
+
+/** In the directory and on its own, a forum's `type` is what it is about, one of FORUM_TYPES. */
+export const forum = cardOf(z.enum(FORUM_TYPES), {
+  itemType: z.literal("forum"),
+  forumType: z.enum(FORUM_TYPES),
+  name: z.string(),
+  imageUrl: z.string().nullable(),
+  entityId: id.nullable(),
+  entityPath: z.string().nullable(),
+  topicCount: count,
+  followerCount: count,
+});
