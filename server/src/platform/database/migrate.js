@@ -1,0 +1,27 @@
+import { readdir, readFile } from "node:fs/promises";
+import { Migrator, sql } from "kysely";
+import { OperatorError } from "../errors.js";
+
+const FOLDER = new URL("../../../migrations/", import.meta.url);
+
+const provider = {
+  async getMigrations() {
+    const entries = (await readdir(FOLDER)).map((file) => [
+      file.replace(/\.sql$/, ""),
+      { up: async (db) => sql.raw(await readFile(new URL(file, FOLDER), "utf8")).execute(db) },
+    ]);
+    return Object.fromEntries(entries);
+  },
+};
+
+/** Applies the pending migrations in one transaction, and says whether the database was empty. */
+export async function migrate(db) {
+  const migrator = new Migrator({ db: db.withoutPlugins(), provider });
+  const { error, results } = await migrator.migrateToLatest();
+  if (error) {
+    throw new OperatorError(
+      `The database was left unchanged, as it could not be migrated: ${error.message}`,
+    );
+  }
+  return { wasEmpty: results.length === (await migrator.getMigrations()).length };
+}

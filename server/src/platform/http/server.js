@@ -1,0 +1,102 @@
+import { createRequire } from "node:module";
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import etag from "@fastify/etag";
+import helmet from "@fastify/helmet";
+import multipart from "@fastify/multipart";
+import fastifyStatic from "@fastify/static";
+import swagger from "@fastify/swagger";
+import Fastify, { LogController } from "fastify";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { APP_NAME, LIMITS } from "#contract";
+import { answerError, validatorCompiler } from "./errorAnswers.js";
+import { addRoute } from "./routes.js";
+import { siteRoutes } from "./siteRoutes.js";
+import { serveWebApp, WEB_APP_FOLDER } from "./webApp.js";
+
+const { version } = createRequire(import.meta.url)("../../../../package.json");
+
+const OPENAPI = {
+  openapi: "3.1.0",
+  info: { title: `${APP_NAME} API`, version },
+  components: { securitySchemes: { session: { type: "http", scheme: "bearer" } } },
+};
+
+const SECURITY_HEADERS = {
+  // Sessions are bearer tokens, never cookies, so other origins gain nothing by reading our media.
+  crossOriginResourcePolicy: { policy: "cross-origin" },
+  contentSecurityPolicy: {
+    directives: {
+      imgSrc: ["'self'", "data:", "blob:"],
+      mediaSrc: ["'self'", "blob:"],
+      connectSrc: ["'self'", "data:", "blob:"],
+      // A site on a home network is reached over plain HTTP.
+      upgradeInsecureRequests: null,
+    },
+  },
+};
+
+const CROSS_ORIGIN = {
+  methods: ["GET", "HEAD", "POST", "PUT", "PATCH", "DELETE"],
+  exposedHeaders: ["retry-after"],
+  maxAge: 7200,
+};
+
+// One line a request, with no header, query or body: that is where the secrets are.
+function logRequest(request, reply, done) {
+  const { method, url, ip } = request;
+  const [path] = url.split("?", 1);
+  request.log.info({
+    method,
+    path,
+    status: reply.statusCode,
+    ms: Math.round(reply.elapsedTime),
+    ip,
+  });
+  done();
+}
+
+// Many clients label every request as JSON, also one with nothing to say.
+function acceptEmptyJson(app) {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+    body === "" ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+export const routesOf = (site) => [...siteRoutes, ...site.declared("routes")];
+
+/**
+ * Builds the HTTP server for an open site. `identify(site, token)` returns a token's user or refuses it.
+ * Answers are written with JSON.stringify; tests pass a `serializerCompiler` that holds them to the contract.
+ */
+export async function buildServer(
+  site,
+  { identify, serializerCompiler = () => JSON.stringify, webAppFolder = WEB_APP_FOLDER },
+) {
+  const app = Fastify({
+    loggerInstance: site.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: site.settings.trustProxy,
+    bodyLimit: LIMITS.jsonBytes.max,
+    frameworkErrors: answerError,
+  });
+  app.decorateRequest("viewer", null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.addHook("onResponse", logRequest);
+  acceptEmptyJson(app);
+
+  await app.register(helmet, SECURITY_HEADERS);
+  await app.register(cors, CROSS_ORIGIN);
+  await app.register(etag, { weak: true });
+  await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
+  await app.register(multipart);
+  await app.register(fastifyStatic, { serve: false, cacheControl: false });
+  await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });
+
+  for (const route of routesOf(site)) addRoute(app, { site, identify }, route);
+  await serveWebApp(app, webAppFolder);
+  return app;
+}

@@ -1,0 +1,37 @@
+import { found } from "./errors.js";
+
+export const itemKey = (type, id) => `${type}:${id}`;
+
+/**
+ * The registry of things that can be pointed at as `(type, id)`. A feature declares each of its types:
+ *
+ *   type        its name in the API
+ *   loadCards   (site, ids, viewer) => cards, in any order, without those the viewer may not see
+ *   follow      optional: { target, table }, its name as a follow target and where followers are counted
+ *   highlights  optional: { filters, list }, what it offers a guest on Home, and under which chips
+ *
+ * Lists that mix types get their cards only from here, so none can show what its owner withholds.
+ */
+export function createItemRegistry(declarations) {
+  const byType = new Map(declarations.map((declaration) => [declaration.type, declaration]));
+
+  /** The cards for `references` ({ type, id }), in their order. */
+  async function cards(site, references, viewer) {
+    const loaded = new Map();
+    for (const type of new Set(references.map((reference) => reference.type))) {
+      const ids = references.filter((reference) => reference.type === type).map(({ id }) => id);
+      for (const card of (await byType.get(type)?.loadCards(site, ids, viewer)) ?? []) {
+        loaded.set(itemKey(type, card.id), card);
+      }
+    }
+    return references.flatMap(({ type, id }) => loaded.get(itemKey(type, id)) ?? []);
+  }
+
+  return {
+    all: declarations,
+    cards,
+    /** One card, or a 404. */
+    card: async (site, reference, viewer) =>
+      found((await cards(site, [reference], viewer))[0], reference.type),
+  };
+}

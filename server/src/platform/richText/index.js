@@ -1,0 +1,64 @@
+import { collapseSpaces, mediaIdOf, mediaPath, richTextProblem } from "#contract";
+import { invalid } from "../errors.js";
+import { sanitize } from "./sanitize.js";
+import { coverSpoilers, previewText, withoutSpoilers } from "./spoilers.js";
+import { element, findAll, isMedia, isText, mapLeaves, parseTree, toHtml, toText } from "./tree.js";
+
+const EXCERPT_LENGTH = 160;
+const MAX_ALT_LENGTH = 300;
+
+const firstCharacters = (text, count) => [...text.slice(0, count * 2)].slice(0, count).join("");
+
+function excerptOf(text) {
+  const start = firstCharacters(text, EXCERPT_LENGTH);
+  return start === text ? text : `${start.replace(/\s+\S{0,30}$/, "")}…`;
+}
+
+// An upload's own kind decides its tag, so an editor that knows only pictures can place a video.
+function embed({ attributes: { alt } }, { id, kind, width, height }) {
+  if (kind === "video") return element("video", { src: mediaPath(id, "video"), width, height });
+  const description = alt && { alt: firstCharacters(alt, MAX_ALT_LENGTH) };
+  return element("img", { src: mediaPath(id, "full"), width, height, ...description });
+}
+
+const isBlankParagraph = (node) =>
+  node.tag === "p" && toText([node]).trim() === "" && findAll([node], isMedia).length === 0;
+
+const dropBlankParagraphs = (nodes) =>
+  nodes
+    .filter((node) => !isBlankParagraph(node))
+    .map((node) =>
+      isText(node) ? node : { ...node, children: dropBlankParagraphs(node.children) },
+    );
+
+const idsOf = (mediaNodes) => [
+  ...new Set(mediaNodes.map(({ attributes }) => mediaIdOf(attributes.src))),
+];
+
+/**
+ * Cleans a user's HTML once, on write, and derives all that readers need from it.
+ * `loadUploads(ids)` returns the uploads that the text embeds, or refuses them.
+ *
+ * Returns `{ html, text, excerpt, mediaIds, pictureId }`; the text, excerpt and picture hold no spoiler.
+ */
+export async function cleanRichText(html, { kind, loadUploads }) {
+  const sanitized = parseTree(sanitize(html, kind));
+  const mediaIds = idsOf(findAll(sanitized, isMedia));
+  const uploads = new Map((await loadUploads(mediaIds)).map((upload) => [upload.id, upload]));
+
+  const embedded = mapLeaves(sanitized, (leaf) =>
+    isText(leaf) ? leaf : embed(leaf, uploads.get(mediaIdOf(leaf.attributes.src))),
+  );
+  const nodes = dropBlankParagraphs(coverSpoilers(embedded));
+  const cleanHtml = toHtml(nodes);
+  if (richTextProblem("", cleanHtml, { min: 1, max: Infinity })) {
+    throw invalid(
+      "There is nothing here that we can show. Upload pictures instead of linking to them.",
+      "body",
+    );
+  }
+
+  const text = collapseSpaces(previewText(nodes));
+  const [pictureId = null] = idsOf(findAll(withoutSpoilers(nodes, ""), ({ tag }) => tag === "img"));
+  return { html: cleanHtml, text, excerpt: excerptOf(text), mediaIds, pictureId };
+}

@@ -1,0 +1,28 @@
+import { sql } from "kysely";
+
+const MAX_WORD_LENGTH = 60;
+const MAX_QUERY_WORDS = 12;
+
+/** The words of a name or a query, without case or Latin accents. Hindi keeps its vowel signs. */
+export function wordsOf(text) {
+  const folded = text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036F'’]/g, "")
+    .toLowerCase();
+  return (folded.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).map((word) =>
+    [...word].slice(0, MAX_WORD_LENGTH).join(""),
+  );
+}
+
+/** A tsvector of the words in `names`, and of each name run together. No database locale touches it. */
+export function wordIndex(names) {
+  const words = names.map(wordsOf).flatMap((name) => [...name, ...wordsOf(name.join(""))]);
+  return sql`array_to_tsvector(${words}::text[])`;
+}
+
+/** Each word of `query` begins a word in `column`. A query with no words matches nothing. */
+export function matchesWords(column, query) {
+  const words = wordsOf(query).slice(0, MAX_QUERY_WORDS);
+  if (words.length === 0) return sql`false`;
+  return sql`${sql.ref(column)} @@ ${words.map((word) => `'${word}':*`).join(" & ")}::tsquery`;
+}
