@@ -1,0 +1,32 @@
+import { accounts, identify } from "#features/accounts";
+import { entities } from "#features/entities";
+import { feed } from "#features/feed";
+import { follows } from "#features/follows";
+import { forums } from "#features/forums";
+import { media } from "#features/media";
+import { members } from "#features/members";
+import { moderation } from "#features/moderation";
+import { news } from "#features/news";
+import { topics } from "#features/topics";
+import { buildServer } from "#platform/http/server.js";
+import { createLog } from "#platform/log.js";
+import { openSite } from "#platform/site.js";
+
+const features = [
+  accounts,
+  members,
+  media,
+  entities,
+  forums,
+  topics,
+  news,
+  follows,
+  feed,
+  moderation,
+];
+
+/** The platform with every feature on it. */
+export const openCharcha = (settings, log = createLog(settings.logLevel)) =>
+  openSite({ settings, features, log });
+
+export const buildCharchaServer = (site, options) => buildServer(site, { identify, ...options });

@@ -1,0 +1,62 @@
+import { Command, Option } from "commander";
+import { APP_NAME, ROLES } from "#contract";
+import { OperatorError, Refusal } from "#platform/errors.js";
+import { serve } from "./serve.js";
+import { addUser, changeRole, resetPassword } from "./users.js";
+import { openConfiguredSite } from "./withSite.js";
+
+const SETTINGS_HELP = `
+Settings are environment variables:
+  PORT          4000
+  HOST          127.0.0.1; use 0.0.0.0 to be reached from other machines
+  DATA_DIR      ./data, for media and the embedded database
+  DATABASE_URL  a PostgreSQL server to use in place of the embedded database
+  PUBLIC_URL    the address at which people reach the site
+  TRUST_PROXY   addresses of proxies whose X-Forwarded-For is believed
+  LOG_LEVEL     info`;
+
+const emailOption = () =>
+  new Option("--email <address>", "the account's e-mail address").makeOptionMandatory();
+const roleOption = () => new Option("--role <role>", "what the account may do").choices(ROLES);
+
+export const program = new Command("charcha")
+  .description(`Runs and looks after a ${APP_NAME} site.`)
+  .addHelpText("after", SETTINGS_HELP);
+
+program
+  .command("serve")
+  .description("migrate the database, then serve the API and the web app")
+  .action(async () => serve(await openConfiguredSite()));
+
+const user = program
+  .command("user")
+  .description("manage accounts; passwords come from CHARCHA_PASSWORD or a prompt");
+user
+  .command("add")
+  .description("create an account")
+  .addOption(emailOption())
+  .requiredOption("--username <name>", "3 to 20 letters, digits or _")
+  .addOption(roleOption().default("member"))
+  .action(addUser);
+user
+  .command("role")
+  .description("change an account's role")
+  .addOption(emailOption())
+  .addOption(roleOption().makeOptionMandatory())
+  .action(changeRole);
+user
+  .command("reset-password")
+  .description("set a new password, and sign the account out everywhere")
+  .addOption(emailOption())
+  .action(resetPassword);
+
+/** Runs a command, and prints a mistake in its use or its settings as one plain message. */
+export async function runCommand(command) {
+  try {
+    await command();
+  } catch (error) {
+    if (!(error instanceof OperatorError || error instanceof Refusal)) throw error;
+    console.error(error.message);
+    process.exitCode = 1;
+  }
+}

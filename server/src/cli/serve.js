@@ -1,0 +1,30 @@
+import closeWithGrace from "close-with-grace";
+import { APP_NAME } from "#contract";
+import { SECOND } from "#platform/clock.js";
+import { OperatorError } from "#platform/errors.js";
+import { startSweeps } from "#platform/sweeps.js";
+import { buildCharchaServer } from "../charcha.js";
+
+/** Serves an open site until a signal ends it, letting requests in hand finish first. */
+export async function serve(site) {
+  const { host, port, publicUrl } = site.settings;
+  const app = await buildCharchaServer(site);
+  try {
+    await app.listen({ host, port });
+  } catch (error) {
+    await site.close();
+    throw new OperatorError(
+      `Could not listen on ${host}:${port} (${error.code}). Set another HOST or PORT.`,
+    );
+  }
+
+  const stopSweeps = startSweeps(site);
+  closeWithGrace({ delay: 15 * SECOND, logger: site.log }, async ({ err }) => {
+    if (err) site.log.fatal({ err }, "Stopping after an unexpected error");
+    await Promise.all([app.close(), stopSweeps()]);
+    await site.close();
+  });
+  console.log(
+    `${APP_NAME} is running at ${publicUrl ?? `http://localhost:${app.server.address().port}`}`,
+  );
+}

@@ -1,0 +1,92 @@
+import { schemas } from "#contract";
+import { createOnce } from "#platform/createOnce.js";
+import { bearerToken } from "#platform/http/routes.js";
+import { takeTurn } from "#platform/rateLimits.js";
+import { endSession } from "./sessions.js";
+import { checkPassword, countAttempt, SIGN_UPS_PER_ADDRESS, signedIn } from "./signIn.js";
+import {
+  claimUsername,
+  createUser,
+  hashPassword,
+  isUsernameFree,
+  loadUser,
+  saveSettings,
+} from "./users.js";
+
+export const routes = [
+  {
+    route: "POST /auth/signup",
+    summary: "Create an account and sign in",
+    access: "anyone",
+    body: schemas.signUpInput,
+    status: 201,
+    answer: schemas.signedIn,
+    async handle(site, request) {
+      const { email, password } = request.body;
+      await countAttempt(site, request.ip);
+      const passwordHash = await hashPassword(password);
+      let isNew = false;
+      const userId = await createOnce(site, request, async (tx) => {
+        isNew = true;
+        await takeTurn(tx, SIGN_UPS_PER_ADDRESS, request.ip);
+        return createUser(tx, { email, passwordHash });
+      });
+      // A repeat is a sign-in: it must not outlive a change of password.
+      return signedIn(site, isNew ? userId : await checkPassword(site, request.body));
+    },
+  },
+  {
+    route: "POST /auth/login",
+    summary: "Sign in",
+    access: "anyone",
+    body: schemas.signInInput,
+    answer: schemas.signedIn,
+    async handle(site, { body, ip }) {
+      await countAttempt(site, ip);
+      return signedIn(site, await checkPassword(site, body));
+    },
+  },
+  {
+    route: "POST /auth/logout",
+    summary: "End this sign-in",
+    access: "account",
+    handle: (site, request) => site.write((tx) => endSession(tx, bearerToken(request))),
+  },
+  {
+    route: "GET /auth/username",
+    summary: "Whether a username is free",
+    access: "account",
+    query: schemas.usernameInput,
+    answer: schemas.usernameCheck,
+    handle: async (site, { query }) => ({ available: await isUsernameFree(site, query.username) }),
+  },
+  {
+    route: "POST /auth/username",
+    summary: "Choose the account's username, once",
+    access: "account",
+    body: schemas.usernameInput,
+    answer: schemas.user,
+    async handle(site, { viewer, body }) {
+      await site.write((tx) => claimUsername(tx, viewer, body.username));
+      return loadUser(site, viewer.id);
+    },
+  },
+  {
+    route: "GET /me",
+    summary: "The signed-in user",
+    access: "account",
+    answer: schemas.user,
+    handle: (_site, { viewer }) => viewer,
+  },
+  {
+    route: "PATCH /me/settings",
+    summary: "Change some of the user's settings",
+    access: "account",
+    body: schemas.settingsInput,
+    answer: schemas.user,
+    async handle(site, { viewer, body }) {
+      await site.write((tx) => saveSettings(tx, viewer.id, body));
+      return loadUser(site, viewer.id);
+    },
+  },
+];

@@ -1,0 +1,112 @@
+import { hash } from "@node-rs/argon2";
+import { sql } from "kysely";
+import { APP_NAME, MESSAGES } from "#contract";
+import { authorColumns, MEMBERS_TAG, toAuthor } from "#features/members";
+import { isDuplicate } from "#platform/database/sql.js";
+import { Refusal } from "#platform/errors.js";
+
+const STAFF_LIKE = new RegExp(
+  `admin|moderator|${APP_NAME}|^(mods?|editors?|staff|support|team|official|system|deleted\\w*|everyone)[_\\d]*$`,
+  "i",
+);
+
+const usernameTaken = () => new Refusal("taken", MESSAGES.usernameTaken, { field: "username" });
+
+export const userTag = (id) => `user:${id}`;
+
+// The same password can reach us composed differently from two keyboards.
+export const normalizePassword = (password) => password.normalize("NFKC");
+export const hashPassword = (password) => hash(normalizePassword(password));
+
+function loadUserRow(site, id) {
+  return site.cached({ key: userTag(id), tags: [userTag(id)] }, () =>
+    site.db
+      .selectFrom("users")
+      .select(authorColumns("users"))
+      .select(["email", "role", "settings", "suspendedUntil", "suspensionReason", "createdAt"])
+      .where("id", "=", id)
+      .executeTakeFirstOrThrow(),
+  );
+}
+
+/** The account as its owner sees it. This is also a request's `viewer`. */
+export async function loadUser(site, id) {
+  const row = await loadUserRow(site, id);
+  const isSuspended = row.suspendedUntil !== null && row.suspendedUntil > site.clock.now();
+  return {
+    ...toAuthor(row.author),
+    email: row.email,
+    role: row.role,
+    status: isSuspended ? "suspended" : "active",
+    suspension: isSuspended ? { reason: row.suspensionReason, until: row.suspendedUntil } : null,
+    createdAt: row.createdAt,
+    settings: row.settings,
+  };
+}
+
+export const findCredentials = (site, email) =>
+  site.db
+    .selectFrom("users")
+    .select(["id", "passwordHash"])
+    .where("email", "=", email)
+    .executeTakeFirst();
+
+/** Returns the new user's id. */
+export async function createUser(tx, { email, passwordHash, role = "member" }) {
+  const created = await tx.db
+    .insertInto("users")
+    .values({ email, passwordHash, role, createdAt: tx.clock.now() })
+    .onConflict((conflict) => conflict.constraint("users_email").doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  if (!created) {
+    throw new Refusal("taken", "That e-mail address already has an account. Sign in instead.", {
+      field: "email",
+    });
+  }
+  return created.id;
+}
+
+export async function updateUser(tx, id, changes) {
+  await tx.db.updateTable("users").set(changes).where("id", "=", id).execute();
+  tx.drop(userTag(id));
+}
+
+export const saveSettings = (tx, id, changes) =>
+  updateUser(tx, id, { settings: sql`settings || ${JSON.stringify(changes)}::jsonb` });
+
+export const suspendUser = (tx, id, { until, reason }) =>
+  updateUser(tx, id, { suspendedUntil: until, suspensionReason: reason });
+
+export async function setRole(tx, id, role) {
+  await updateUser(tx, id, { role });
+  tx.drop(MEMBERS_TAG);
+}
+
+export async function isUsernameFree(site, username) {
+  if (STAFF_LIKE.test(username)) return false;
+  const owner = await site.db
+    .selectFrom("users")
+    .select("id")
+    .where(sql`lower(username collate "C")`, "=", username.toLowerCase())
+    .executeTakeFirst();
+  return !owner;
+}
+
+/** Gives an account its username, once. Only staff may take one that sounds like staff. */
+export async function claimUsername(tx, { id, role }, username) {
+  if (role === "member" && STAFF_LIKE.test(username)) throw usernameTaken();
+
+  const claimed = await tx.db
+    .updateTable("users")
+    .set({ username })
+    .where("id", "=", id)
+    .where(sql`coalesce(username, ${username})`, "=", username)
+    .returning("id")
+    .executeTakeFirst()
+    .catch((error) => {
+      throw isDuplicate(error, "users_username") ? usernameTaken() : error;
+    });
+  if (!claimed) throw new Refusal("conflict", "You already have a username.");
+  tx.drop(userTag(id));
+}

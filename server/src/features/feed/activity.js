@@ -1,0 +1,14 @@
+import { sql } from "kysely";
+
+/** Puts an item at the top of the feed for those who follow any of `sources`. Each is { type, id }. */
+export async function recordActivity(tx, item, sources) {
+  if (sources.length === 0) return;
+  await sql`
+    insert into activity (item_type, item_id, source_type, source_id, at)
+    select ${item.type}, ${item.id}, source.type, source.id, ${tx.clock.now()}
+    from unnest(${sources.map(({ type }) => type)}::text[], ${sources.map(({ id }) => id)}::bigint[])
+      as source (type, id)
+    on conflict (item_type, item_id, source_type, source_id) do update set at = excluded.at`.execute(
+    tx.db,
+  );
+}

@@ -1,0 +1,41 @@
+import { sql } from "kysely";
+import { keepExisting, plus } from "#platform/database/sql.js";
+import { found, invalid } from "#platform/errors.js";
+
+/** How the target's item type is followed, or a 404 when the viewer cannot see the target. */
+async function findTarget(site, viewer, { targetType, targetId }) {
+  const candidates = site.items.all.filter(({ follow }) => follow?.target === targetType);
+  const references = candidates.map(({ type }) => ({ type, id: targetId }));
+  found((await site.items.cards(site, references, viewer))[0], "page");
+  return candidates[0].follow;
+}
+
+export async function setFollowing(tx, viewer, target, isFollowing) {
+  const { targetType, targetId } = target;
+  if (targetType === "user" && targetId === viewer.id) throw invalid("You can't follow yourself.");
+  const { table } = await findTarget(tx, viewer, target);
+
+  const follow = { userId: viewer.id, targetType, targetId };
+  const change = isFollowing
+    ? tx.db
+        .insertInto("follows")
+        .values({ ...follow, createdAt: tx.clock.now() })
+        .onConflict(keepExisting)
+    : tx.db.deleteFrom("follows").where((row) => row.and(follow));
+  if (!(await change.returning("userId").executeTakeFirst())) return;
+
+  await tx.db
+    .updateTable(table)
+    .set({ followerCount: plus("followerCount", isFollowing ? 1 : -1) })
+    .where("id", "=", targetId)
+    .execute();
+}
+
+export const followingMark = {
+  name: "following",
+  unset: false,
+  appliesTo: (itemType) => Boolean(itemType.follow),
+  select: (viewerId, ids, { follow }) => sql`
+    select target_id as id, true as value from follows
+    where user_id = ${viewerId} and target_type = ${follow.target} and target_id = any(${ids})`,
+};

@@ -1,0 +1,11 @@
+import { schemas } from "#contract";
+import { switchRoutes } from "#platform/http/routes.js";
+import { setFollowing } from "./follows.js";
+
+export const routes = switchRoutes({
+  path: "/follows/:targetType/:targetId",
+  summaries: ["Follow a forum, an entity or a member", "Stop following"],
+  access: "member",
+  params: schemas.followParams,
+  set: (tx, { viewer, params }, isOn) => setFollowing(tx, viewer, params, isOn),
+});

@@ -1,0 +1,12 @@
+import { routes } from "./routes.js";
+
+export const media = { routes };
+
+export { storeUpload } from "./uploads.js";
+export {
+  loadUsableUploads,
+  pictureColumn,
+  recordUses,
+  setUsesWithdrawn,
+  toPicture,
+} from "./uses.js";

@@ -1,0 +1,106 @@
+import { randomBytes } from "node:crypto";
+import { createWriteStream } from "node:fs";
+import { mkdir, rm } from "node:fs/promises";
+import { join } from "node:path";
+import { pipeline } from "node:stream/promises";
+import { fileTypeFromFile } from "file-type";
+import { LIMITS, mediaPath } from "#contract";
+import { HOUR } from "#platform/clock.js";
+import { invalid, Refusal } from "#platform/errors.js";
+import { takeTurn } from "#platform/rateLimits.js";
+import { folderOf, syncFiles } from "./files.js";
+import { preparePhoto } from "./photos.js";
+import { prepareVideo } from "./videos.js";
+
+const UPLOADS_PER_MEMBER = {
+  name: "upload",
+  max: 200,
+  window: HOUR,
+  message: "That's a lot of uploads.",
+};
+
+const KINDS = [
+  {
+    kind: "photo",
+    mimeTypes: ["image/jpeg", "image/png", "image/webp", "image/gif", "image/avif"],
+    maxBytes: LIMITS.photoBytes.max,
+    prepare: preparePhoto,
+  },
+  {
+    kind: "video",
+    mimeTypes: ["video/mp4", "video/x-m4v"],
+    maxBytes: LIMITS.videoBytes.max,
+    prepare: prepareVideo,
+  },
+];
+
+const isEditor = (owner) => owner.role === "editor";
+const kindsFor = (owner) => KINDS.filter(({ kind }) => kind === "photo" || isEditor(owner));
+
+/** The most that this user can send, and so the most that is worth receiving. */
+export const maxUploadBytes = (owner) =>
+  Math.max(...kindsFor(owner).map(({ maxBytes }) => maxBytes));
+
+async function kindOf(source, bytes, owner) {
+  const mime = (await fileTypeFromFile(source))?.mime;
+  const match = kindsFor(owner).find(({ mimeTypes }) => mimeTypes.includes(mime));
+  if (!match) {
+    const video = isEditor(owner) ? ", or an MP4 video" : "";
+    throw invalid(`Upload a JPEG, PNG, WebP, GIF or AVIF picture${video}.`, "file");
+  }
+  if (bytes > match.maxBytes) {
+    throw new Refusal(
+      "too_large",
+      `A ${match.kind} can be at most ${match.maxBytes / 1024 / 1024} MB.`,
+    );
+  }
+  return match;
+}
+
+async function writeFiles(stream, folder, owner) {
+  const source = join(folder, "source");
+  const sink = createWriteStream(source);
+  await pipeline(stream, sink);
+  const { kind, prepare } = await kindOf(source, sink.bytesWritten, owner);
+  const details = await prepare(source, folder);
+  await rm(source, { force: true });
+  return { kind, ...details, bytes: await syncFiles(folder) };
+}
+
+/**
+ * Checks a stream by its content and stores it. `commit(insert)` runs the insert in a transaction and
+ * returns the id that stands, which is an earlier upload's when this one is a repeat.
+ */
+export async function storeUpload(site, { owner, stream, commit = site.write }) {
+  const id = randomBytes(16).toString("hex");
+  const folder = folderOf(site, id);
+  await mkdir(folder, { recursive: true });
+
+  let storedId;
+  try {
+    const details = await writeFiles(stream, folder, owner);
+    storedId = await commit(async (tx) => {
+      if (!isEditor(owner)) await takeTurn(tx, UPLOADS_PER_MEMBER, owner.id);
+      const row = {
+        id,
+        ownerId: owner.id,
+        isEditorial: isEditor(owner),
+        createdAt: tx.clock.now(),
+      };
+      await tx.db
+        .insertInto("media")
+        .values({ ...row, ...details })
+        .execute();
+      return id;
+    });
+  } finally {
+    if (storedId !== id) await rm(folder, { recursive: true, force: true });
+  }
+
+  const upload = await site.db
+    .selectFrom("media")
+    .select(["id", "kind", "width", "height", "durationSec"])
+    .where("id", "=", storedId)
+    .executeTakeFirstOrThrow();
+  return { ...upload, url: mediaPath(upload.id, upload.kind === "video" ? "video" : "full") };
+}
