@@ -1,18 +1,22 @@
 import { Duplex } from "node:stream";
 
+export const isRunning = (worker) => worker.threadId !== -1;
+
 /** Lets the `pg` driver talk to the embedded database's thread as it would to a server. */
 export class WorkerSocket extends Duplex {
   #worker;
   #receive = (bytes) => this.push(Buffer.from(bytes.buffer));
+  #lose = () => this.destroy(new Error("The embedded database has stopped"));
 
   constructor(worker) {
     super();
     this.#worker = worker;
-    worker.on("message", this.#receive);
+    // First in line, so that the query in hand fails even if another listener throws.
+    worker.on("message", this.#receive).prependListener("exit", this.#lose);
   }
 
   connect() {
-    process.nextTick(() => this.emit("connect"));
+    process.nextTick(() => (isRunning(this.#worker) ? this.emit("connect") : this.#lose()));
   }
 
   setNoDelay() {}
@@ -32,7 +36,7 @@ export class WorkerSocket extends Duplex {
   }
 
   _destroy(error, done) {
-    this.#worker.off("message", this.#receive);
+    this.#worker.off("message", this.#receive).off("exit", this.#lose);
     done(error);
   }
 }

@@ -1,11 +1,12 @@
 import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { rename, rm } from "node:fs/promises";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import { Worker } from "node:worker_threads";
 import { checkMajorVersion, lockDataFolder } from "./dataFolder.js";
+import { syncFolder, syncTree } from "./diskSync.js";
 import { tidyEmbeddedDatabase } from "./upkeep.js";
-import { WorkerSocket } from "./WorkerSocket.js";
+import { isRunning, WorkerSocket } from "./WorkerSocket.js";
 
 async function startWorker(folder) {
   const worker = new Worker(new URL("embeddedWorker.js", import.meta.url), {
@@ -13,11 +14,17 @@ async function startWorker(folder) {
     execArgv: [],
   });
   await once(worker, "message");
-  return worker;
+  return worker.on("exit", endProcess);
+}
+
+// Left uncaught, so that the process ends and can be restarted: nothing works without its database.
+function endProcess() {
+  throw new Error("The embedded database has stopped. Check the disk, then start Charcha again.");
 }
 
 async function stopWorker(worker) {
-  worker.postMessage("close");
+  if (!isRunning(worker)) return;
+  worker.off("exit", endProcess).postMessage("close");
   await once(worker, "exit");
 }
 
@@ -26,7 +33,9 @@ async function createDatabaseFolder(folder) {
   const unfinished = `${folder}.new`;
   await rm(unfinished, { recursive: true, force: true });
   await stopWorker(await startWorker(unfinished));
+  syncTree(unfinished);
   await rename(unfinished, folder);
+  syncFolder(dirname(folder));
 }
 
 function engineOn(worker, unlock) {

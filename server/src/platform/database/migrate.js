@@ -18,6 +18,12 @@ const provider = {
 export async function migrate(db) {
   const migrator = new Migrator({ db: db.withoutPlugins(), provider });
   const { error, results } = await migrator.migrateToLatest();
+  const unknown = /previously executed migration (\S+) is missing/.exec(error?.message)?.[1];
+  if (unknown) {
+    throw new OperatorError(
+      `This database belongs to a newer release, which added ${unknown}. Nothing was changed. Upgrade Charcha to open it.`,
+    );
+  }
   if (error) {
     throw new OperatorError(
       `The database was left unchanged, as it could not be migrated: ${error.message}`,
