@@ -1,9 +1,10 @@
 import { Command, Option } from "commander";
 import { APP_NAME, ROLES } from "#contract";
 import { OperatorError, Refusal } from "#platform/errors.js";
+import { addSample } from "./sample.js";
 import { serve } from "./serve.js";
 import { addUser, changeRole, resetPassword } from "./users.js";
-import { openConfiguredSite } from "./withSite.js";
+import { openConfiguredSite, withSite } from "./withSite.js";
 
 const SETTINGS_HELP = `
 Settings are environment variables:
@@ -27,6 +28,11 @@ program
   .command("serve")
   .description("migrate the database, then serve the API and the web app")
   .action(async () => serve(await openConfiguredSite()));
+
+program
+  .command("sample")
+  .description("load the sample community into a site that has no content")
+  .action(() => withSite(addSample));
 
 const user = program
   .command("user")

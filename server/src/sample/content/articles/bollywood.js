@@ -1,0 +1,83 @@
+export const BOLLYWOOD = [
+  {
+    age: "70 min",
+    title: "Monsoon Express moves its release up by three weeks",
+    cover: "train marigold",
+    by: "raghav_desk",
+    tags: ["Monsoon Express", "Arhaan Vohra"],
+    body: [
+      "For once, a train is running early. <strong>Monsoon Express</strong> will reach cinemas three weeks ahead of schedule, after test audiences in Indore and Kochi stayed in their seats through the credits.",
+      { clip: "train", caption: "The motion poster, released this morning." },
+      { heading: "One night, nine strangers" },
+      "Arhaan Vohra plays a ticket examiner on his last shift, who finds one more passenger than his chart allows when a flood strands the train on a viaduct.",
+      "The unit built two full coaches and rained on them for 41 nights, reusing the same tank of water.",
+      'Booking opens a week before release, at <a href="https://example.com/monsoon-express">the film’s own site</a>.',
+    ],
+  },
+  {
+    age: "2 h",
+    title: "मानसून एक्सप्रेस का ट्रेलर कल आएगा",
+    cover: "train monsoon",
+    tags: ["Monsoon Express", "Arhaan Vohra", "Zubin Sathe"],
+    body: [
+      "इंतज़ार ख़त्म होने वाला है। फ़िल्म का ट्रेलर कल दोपहर बारह बजे आएगा, और सबसे पहले किसी होटल में नहीं, एक रेलवे प्लेटफ़ॉर्म पर दिखाया जाएगा।",
+      { heading: "दो मिनट, सिर्फ़ एक संवाद" },
+      "ट्रेलर में अरहान वोहरा बस इतना कहते हैं: “टिकट दिखाइए।” बाक़ी काम बारिश और ज़ुबिन साठे का संगीत करता है, जिसकी ताल असली पटरियों पर रिकॉर्ड हुई है।",
+    ],
+  },
+  {
+    age: "27 h",
+    title: "How Chai Aur Chaand became the small film that would not leave",
+    cover: "chai dusk",
+    tags: ["Chai Aur Chaand", "Naina Bhagwat", "Rang+"],
+    body: [
+      "It opened on 180 screens and was expected to last a week. In its seventh, Chai Aur Chaand is playing on 640.",
+      { heading: "People came back with their parents" },
+      "The story of a night-shift nurse and a tea seller, who meet for ten minutes at three each morning, had no money for hoardings. Cinema managers noticed instead that those who came alone returned in fours.",
+      {
+        art: "train midnight",
+        alt: "A train crosses a viaduct under the moon",
+        caption: "The second half unfolds on the night train.",
+      },
+      "Rang+ has agreed to hold back the streaming date until the run ends.",
+    ],
+  },
+  {
+    age: "4 d",
+    title: "Zubin Sathe explains his three monsoon songs",
+    cover: "rain monsoon",
+    tags: ["Zubin Sathe", "Monsoon Express", "Do Chhatri Door"],
+    body: [
+      "“Rain has a tempo,” says the composer, who keeps two hundred recordings of it, filed by roof.",
+      { heading: "Tin Ki Chhat" },
+      "“Seven beats, because the leak in my studio dripped in seven. I did not let them repair it until we had mixed.”",
+      { heading: "Bheega Platform" },
+      "“The singer had a cold. We recorded it again when she was well, and threw that one away.”",
+      { heading: "Aadhi Chhatri" },
+      "“A duet in which the two never sing together until the last word.”",
+    ],
+  },
+  {
+    age: "6 d",
+    title: "Review: Aakhri Matinee is a love letter with a few smudges",
+    cover: "stage rose",
+    by: "raghav_desk",
+    tags: ["Aakhri Matinee", "Mrinal Deshkar"],
+    body: [
+      "A single-screen cinema has seven days left, and its projectionist means to fill it once. For ninety minutes this is the warmest film of the season. Unfortunately it runs for a hundred and forty.",
+      "Mrinal Deshkar is wonderful as the owner, who counts the empty seats aloud every night. A subplot about a builder belongs in a louder film.",
+      { heading: "Verdict" },
+      "<strong>Three and a half stars.</strong> See it in the oldest cinema you can find.",
+    ],
+  },
+  {
+    age: "10 d",
+    title: "First look: Kaagaz Ka Qila puts a forger on the throne",
+    cover: "haveli jade",
+    tags: ["Kaagaz Ka Qila", "Devrath Sehgal"],
+    body: [
+      "Devrath Sehgal makes his film debut as a court clerk who invents a kingdom on paper, and must produce it when an inspector comes to visit.",
+      "He studied calligraphy for five months, and every document on screen is in his hand. He is not leaving television: the film was shot on his days off.",
+    ],
+  },
+];
