@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   already_sent: 409,
   conflict: 409,
   too_large: 413,
+  out_of_range: 416,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

@@ -23,7 +23,7 @@ export function lengthProblem(label, length, { min = 0, max }) {
 }
 
 // Joiners and variation selectors are free, so a cap keeps a short-looking text short.
-const STORED_UNITS_PER_VISIBLE = 8;
+export const STORED_UNITS_PER_VISIBLE = 8;
 
 /** A schema for one line of plain text, which is stored and shown exactly as typed. */
 export const plainText = (label, limit) =>

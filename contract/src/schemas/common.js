@@ -18,6 +18,13 @@ export const calendarDate = z.iso
 
 export const count = z.int().nonnegative();
 
+/** A list of at most `max` items. No more than one beyond that is read, so a huge list is refused quickly. */
+export const listInput = (item, { min = 0, max }, hint) =>
+  z.preprocess(
+    (given) => (Array.isArray(given) ? given.slice(0, max + 1) : given),
+    z.array(item, hint).min(min, hint).max(max, hint),
+  );
+
 export const cursorQuery = z.object({ cursor: z.string().max(400).optional() });
 
 export const listOf = (item) =>

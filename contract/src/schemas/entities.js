@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { plainText } from "../text.js";
-import { calendarDate, cardOf, count, cursorQuery, id } from "./common.js";
+import { calendarDate, cardOf, count, cursorQuery, id, listInput } from "./common.js";
 import { mediaId } from "./media.js";
 
 export const ENTITY_TYPES = ["show", "celebrity", "channel", "movie"];
@@ -11,10 +11,11 @@ const entityType = z.enum(ENTITY_TYPES, "Choose show, celebrity, channel or movi
 export const entityInput = z.object({
   type: entityType,
   name: plainText("The name", LIMITS.entityName),
-  aliases: z
-    .array(plainText("Another name", LIMITS.entityName))
-    .max(LIMITS.entityAliases.max, `Give at most ${LIMITS.entityAliases.max} other names.`)
-    .default([]),
+  aliases: listInput(
+    plainText("Another name", LIMITS.entityName),
+    LIMITS.entityAliases,
+    `Give at most ${LIMITS.entityAliases.max} other names.`,
+  ).default([]),
   releaseDate: calendarDate.nullish(),
   imageId: mediaId.nullish(),
 });

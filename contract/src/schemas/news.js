@@ -2,7 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { richText } from "../richText.js";
 import { plainText } from "../text.js";
-import { author, cardOf, count, cursorQuery, id, picture, timestamp } from "./common.js";
+import { author, cardOf, count, cursorQuery, id, listInput, picture, timestamp } from "./common.js";
 import { entity } from "./entities.js";
 import { mediaId } from "./media.js";
 
@@ -21,10 +21,11 @@ export const articleInput = z.object({
   body: richText("The article", LIMITS.articleBody),
   category,
   coverId: mediaId.nullish(),
-  entityIds: z
-    .array(id)
-    .max(LIMITS.articleTags.max, `An article can have at most ${LIMITS.articleTags.max} tags.`)
-    .default([]),
+  entityIds: listInput(
+    id,
+    LIMITS.articleTags,
+    `An article can have at most ${LIMITS.articleTags.max} tags.`,
+  ).default([]),
   status,
 });
 

@@ -2,19 +2,29 @@ import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { richText } from "../richText.js";
 import { plainText } from "../text.js";
-import { author, cardOf, count, id, marks, momentInput, picture, timestamp } from "./common.js";
+import {
+  author,
+  cardOf,
+  count,
+  id,
+  listInput,
+  marks,
+  momentInput,
+  picture,
+  timestamp,
+} from "./common.js";
 
 const OPTIONS_HINT = `A poll has ${LIMITS.pollOptions.min} to ${LIMITS.pollOptions.max} options.`;
 
 export const pollInput = z.object({
-  options: z
-    .array(plainText("An option", LIMITS.pollLabel), OPTIONS_HINT)
-    .min(LIMITS.pollOptions.min, OPTIONS_HINT)
-    .max(LIMITS.pollOptions.max, OPTIONS_HINT)
-    .refine(
-      (labels) => new Set(labels.map((label) => label.toLowerCase())).size === labels.length,
-      "Two options say the same thing.",
-    ),
+  options: listInput(
+    plainText("An option", LIMITS.pollLabel),
+    LIMITS.pollOptions,
+    OPTIONS_HINT,
+  ).refine(
+    (labels) => new Set(labels.map((label) => label.toLowerCase())).size === labels.length,
+    "Two options say the same thing.",
+  ),
   multi: z.boolean().default(false),
   closesAt: momentInput.nullish(),
 });
@@ -30,7 +40,7 @@ export const topicInput = z.object({
 export const replyInput = z.object({ body: postBody, quotePostId: id.nullish() });
 
 export const voteInput = z.object({
-  optionIds: z.array(id).min(1, "Choose an option.").max(LIMITS.pollOptions.max),
+  optionIds: listInput(id, { min: 1, max: LIMITS.pollOptions.max }, "Choose an option."),
 });
 
 export const reasonInput = z.object({ reason: plainText("The reason", LIMITS.moderationReason) });

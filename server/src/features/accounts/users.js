@@ -5,8 +5,15 @@ import { authorColumns, MEMBERS_TAG, toAuthor } from "#features/members";
 import { isDuplicate } from "#platform/database/sql.js";
 import { Refusal } from "#platform/errors.js";
 
+// "admin" counts only at the edge of a word, or Padmini could not have her name.
 const STAFF_LIKE = new RegExp(
-  `admin|moderator|${APP_NAME}|^(mods?|editors?|staff|support|team|official|system|deleted\\w*|everyone)[_\\d]*$`,
+  [
+    "(?<![a-z])admin",
+    "admin(istrator)?s?(?![a-z])",
+    "moderator",
+    APP_NAME,
+    "^_*(mods?|editors?|staff|support|team|official|system|deleted\\w*|everyone)[_\\d]*$",
+  ].join("|"),
   "i",
 );
 

@@ -60,7 +60,10 @@ async function kindOf(source, bytes, owner) {
 async function writeFiles(stream, folder, owner) {
   const source = join(folder, "source");
   const sink = createWriteStream(source);
-  await pipeline(stream, sink);
+  await pipeline(stream, sink).catch((error) => {
+    // A failed system call is our disk's fault. Any other failure is in what was sent.
+    throw error.syscall ? error : invalid("The upload was cut short. Please try again.", "file");
+  });
   const { kind, prepare } = await kindOf(source, sink.bytesWritten, owner);
   const details = await prepare(source, folder);
   await rm(source, { force: true });

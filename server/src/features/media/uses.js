@@ -5,6 +5,10 @@ import { invalid } from "#platform/errors.js";
 
 const mediaTag = (id) => `media:${id}`;
 
+// An upload is withdrawn once everything that showed it is.
+const withdrawnColumn =
+  sql`(select bool_and(withdrawn) from media_uses where media_id = media.id)`.as("isWithdrawn");
+
 /**
  * The uploads with these ids, refused unless `user` may show them all: members their own, and
  * editors also each other's. Otherwise anyone could keep a removed picture alive by reposting its address.
@@ -13,7 +17,7 @@ export async function loadUsableUploads(site, user, ids, { kinds = ["photo"], fi
   if (ids.length === 0) return [];
   const uploads = await site.db
     .selectFrom("media")
-    .select(["id", "kind", "width", "height", "ownerId", "isEditorial"])
+    .select(["id", "kind", "width", "height", "ownerId", "isEditorial", withdrawnColumn])
     .where(isAnyOf("id", ids))
     .execute();
 
@@ -22,6 +26,8 @@ export async function loadUsableUploads(site, user, ids, { kinds = ["photo"], fi
   if (uploads.filter(isUsable).length < new Set(ids).size) {
     throw invalid("You can only use pictures that you uploaded. Add it again.", field);
   }
+  if (uploads.some(({ isWithdrawn }) => isWithdrawn))
+    throw invalid("That picture was removed, so it can't be shown again.", field);
   if (uploads.some(({ kind }) => !kinds.includes(kind)))
     throw invalid("A video can't go here.", field);
   return uploads;
@@ -48,17 +54,12 @@ export async function setUsesWithdrawn(tx, item, withdrawn) {
   tx.drop(...uses.map(({ mediaId }) => mediaTag(mediaId)));
 }
 
-/** How an upload may be served. It is withdrawn once everything that showed it is. */
+/** How an upload may be served. */
 export const loadServing = (site, id) =>
   site.cached({ key: mediaTag(id), tags: [mediaTag(id)] }, () =>
     site.db
       .selectFrom("media")
-      .select(["kind", "isEditorial"])
-      .select(
-        sql`(select bool_and(withdrawn) from media_uses where media_id = media.id)`.as(
-          "isWithdrawn",
-        ),
-      )
+      .select(["kind", "isEditorial", withdrawnColumn])
       .where("id", "=", id)
       .executeTakeFirst(),
   );

@@ -26,6 +26,7 @@ function refusalFor(error) {
   if (error.statusCode === 404) return notFound("page");
   if (error.statusCode === 413)
     return new Refusal("too_large", "That is too large for us to accept.");
+  if (error.statusCode === 416) return new Refusal("out_of_range", "That is past the file's end.");
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return invalid(`We couldn't read that request: ${error.message}`);
   }
@@ -40,6 +41,7 @@ export function answerError(error, request, reply) {
   const { statusCode, code, message, field, retryAfter } =
     refusal ?? new Refusal("internal", MESSAGES.unexpected);
   if (retryAfter) reply.header("retry-after", retryAfter);
+  if (code === "out_of_range") reply.headers(error.headers);
   reply
     .code(statusCode)
     .header("cache-control", "no-store")

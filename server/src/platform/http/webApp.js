@@ -9,7 +9,7 @@ export const WEB_APP_FOLDER = fileURLToPath(new URL("../../../../mobile/dist", i
 const HASHED_FILE = /[.-][0-9a-f]{32}\./;
 
 const isScreenRequest = ({ method, url }) =>
-  ["GET", "HEAD"].includes(method) && !/^\/(api|_expo|assets)\//.test(url);
+  ["GET", "HEAD"].includes(method) && !/^\/(api|_expo|assets)(\/|\?|$)/.test(url);
 
 /** Serves the built web app, if there is one. Any path outside /api is one of its screens. */
 export async function serveWebApp(app, folder) {

@@ -1,11 +1,20 @@
-import { collapseSpaces, mediaIdOf, mediaPath, richTextProblem } from "#contract";
+import {
+  collapseSpaces,
+  LIMITS,
+  measureRichText,
+  mediaIdOf,
+  mediaPath,
+  STORED_UNITS_PER_VISIBLE,
+} from "#contract";
 import { invalid } from "../errors.js";
+import { mendNesting } from "./nesting.js";
 import { sanitize } from "./sanitize.js";
 import { coverSpoilers, previewText, withoutSpoilers } from "./spoilers.js";
 import { element, findAll, isMedia, isText, mapLeaves, parseTree, toHtml, toText } from "./tree.js";
 
 const EXCERPT_LENGTH = 160;
 const MAX_ALT_LENGTH = 300;
+const BODY_LIMITS = { post: LIMITS.postBody, article: LIMITS.articleBody };
 
 const firstCharacters = (text, count) => [...text.slice(0, count * 2)].slice(0, count).join("");
 
@@ -35,6 +44,20 @@ const idsOf = (mediaNodes) => [
   ...new Set(mediaNodes.map(({ attributes }) => mediaIdOf(attributes.src))),
 ];
 
+function checkCleaned(html, kind) {
+  const { length, mediaCount, isTooComplex } = measureRichText(html);
+  // Spaces, joiners and addresses count toward no limit, yet every reader would download them.
+  if (isTooComplex || html.length > BODY_LIMITS[kind].max * STORED_UNITS_PER_VISIBLE) {
+    throw invalid("This has too much formatting. Paste it as plain text.", "body");
+  }
+  if (length + mediaCount === 0) {
+    throw invalid(
+      "There is nothing here that we can show. Upload pictures instead of linking to them.",
+      "body",
+    );
+  }
+}
+
 /**
  * Cleans a user's HTML once, on write, and derives all that readers need from it.
  * `loadUploads(ids)` returns the uploads that the text embeds, or refuses them.
@@ -49,14 +72,9 @@ export async function cleanRichText(html, { kind, loadUploads }) {
   const embedded = mapLeaves(sanitized, (leaf) =>
     isText(leaf) ? leaf : embed(leaf, uploads.get(mediaIdOf(leaf.attributes.src))),
   );
-  const nodes = dropBlankParagraphs(coverSpoilers(embedded));
+  const nodes = dropBlankParagraphs(coverSpoilers(mendNesting(embedded)));
   const cleanHtml = toHtml(nodes);
-  if (richTextProblem("", cleanHtml, { min: 1, max: Infinity })) {
-    throw invalid(
-      "There is nothing here that we can show. Upload pictures instead of linking to them.",
-      "body",
-    );
-  }
+  checkCleaned(cleanHtml, kind);
 
   const text = collapseSpaces(previewText(nodes));
   const [pictureId = null] = idsOf(findAll(withoutSpoilers(nodes, ""), ({ tag }) => tag === "img"));

@@ -15,7 +15,7 @@ const toBold = (_tag, { style = "" }) =>
   /font-weight:\s*(normal|400)/.test(style) ? UNWRAP : bare("strong");
 
 function toInline(_tag, { class: classes = "", style = "" }) {
-  if (classes.split(" ").includes("spoiler"))
+  if (classes.split(/\s/).includes("spoiler"))
     return { tagName: "span", attribs: { class: "spoiler" } };
   if (/font-weight:\s*(bold|[6-9]00)/.test(style)) return bare("strong");
   return /font-style:\s*italic/.test(style) ? bare("em") : UNWRAP;

@@ -1,7 +1,7 @@
 import { SPOILER_MARKER } from "#contract";
 import { element, isSpoiler, isText, mapLeaves, toText } from "./tree.js";
 
-const cover = (node) => element("span", { class: "spoiler" }, [node]);
+export const cover = (node) => element("span", { class: "spoiler" }, [node]);
 
 /**
  * Turns `[spoiler]…[/spoiler]` into spoiler spans. The markers may lie in different paragraphs, or be

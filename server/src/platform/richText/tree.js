@@ -17,7 +17,8 @@ const fromDom = (node) =>
     ? node.data
     : element(node.name, { ...node.attribs }, node.children.map(fromDom));
 
-export const parseTree = (html) => parseDocument(html).children.map(fromDom);
+// The sanitiser closes every tag. Read as XML, its nesting is kept as it is, not repaired.
+export const parseTree = (html) => parseDocument(html, { xmlMode: true }).children.map(fromDom);
 
 export function toHtml(nodes) {
   return nodes
