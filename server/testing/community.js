@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import {
   claimUsername,
   createUser,
@@ -33,6 +34,31 @@ export function clientOf(app, token) {
     delete: call("DELETE"),
   };
 }
+
+/** An answer in brief, for comparing: "201", or "403 suspended". */
+export async function outcomeOf(request) {
+  const { status, body } = await request;
+  return body.error ? `${status} ${body.error.code}` : String(status);
+}
+
+export const idsOf = ({ items }) => items.map(({ id }) => id);
+
+/** Every item of a list from `cursor` on, by following its cursors. */
+export async function readToEnd(client, path, cursor = "") {
+  const { body } = await client.get(`${path}${path.includes("?") ? "&" : "?"}cursor=${cursor}`);
+  const rest = body.nextCursor ? await readToEnd(client, path, body.nextCursor) : { items: [] };
+  return { items: [...body.items, ...rest.items] };
+}
+
+/** Sends `bytes` to the media route as a browser's form would. */
+export function upload(client, bytes, { field = "file", headers } = {}) {
+  const form = new FormData();
+  form.append(field, new Blob([bytes], { type: "image/jpeg" }), "photo.jpg");
+  return client.post("/media", form, headers);
+}
+
+export const plainPicture = (width = 40, height = 30) =>
+  sharp({ create: { width, height, channels: 3, background: "#C2185B" } });
 
 async function created(request) {
   const { status, body } = await request;
@@ -100,5 +126,16 @@ export function communityOf({ site, app }) {
   const reply = ({ by, topicId, ...fields }) =>
     post(by, `/topics/${topicId}/posts`, { body: "<p>Sahi baat.</p>", ...fields });
 
-  return { guest: clientOf(app), person, entity, article, topic, reply };
+  const picture = async (by) => created(upload(by, await plainPicture().png().toBuffer()));
+
+  /** Someone who has signed up, and has no username yet. */
+  async function newcomer() {
+    const email = `newcomer${(serial += 1)}@example.com`;
+    const { token, user } = await created(
+      clientOf(app).post("/auth/signup", { email, password: TEST_PASSWORD }),
+    );
+    return { ...user, token, ...clientOf(app, token) };
+  }
+
+  return { guest: clientOf(app), person, newcomer, picture, entity, article, topic, reply };
 }
