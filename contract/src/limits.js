@@ -28,3 +28,6 @@ export const LIST_PAGE_SIZE = 20;
 
 /** The longest side, in pixels, of each size in which a picture is served. */
 export const PICTURE_SIZES = { thumb: 320, card: 800, full: 1600 };
+
+/** The page of a thread, from 1, that holds the post at `position`. */
+export const pageOfPosition = (position) => Math.max(1, Math.ceil(position / POSTS_PER_PAGE));

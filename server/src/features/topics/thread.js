@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { paths, POSTS_PER_PAGE } from "#contract";
+import { pageOfPosition, paths, POSTS_PER_PAGE } from "#contract";
 import { authorColumns, MEMBERS_TAG, toAuthor } from "#features/members";
 import { isAnyOf } from "#platform/database/sql.js";
 import { found } from "#platform/errors.js";
@@ -13,8 +13,6 @@ const REMOVED = {
   quote: null,
   likeCount: 0,
 };
-
-const pageOf = (position) => Math.max(1, Math.ceil(position / POSTS_PER_PAGE));
 
 // A quote is resolved on read, so that it loses its words when its source does.
 const quoteColumn = sql`(
@@ -61,7 +59,7 @@ function loadPage(site, topicId, page) {
       .select("lastPosition")
       .where("id", "=", topicId)
       .executeTakeFirst();
-    const pageCount = pageOf(found(topic, "topic").lastPosition);
+    const pageCount = pageOfPosition(found(topic, "topic").lastPosition);
     const last = Math.min(page * POSTS_PER_PAGE, topic.lastPosition);
     const rows = await selectPosts(site)
       .where(
@@ -79,7 +77,7 @@ async function findPageOfPost(site, topicId, postId) {
     .select("position")
     .where((row) => row.and({ id: postId, topicId }))
     .executeTakeFirst();
-  return pageOf(found(post, "post").position);
+  return pageOfPosition(found(post, "post").position);
 }
 
 /** One page of a thread: the one that holds `post` when that is given. */

@@ -1,0 +1,16 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const config = getDefaultConfig(__dirname);
+
+// An imported .svg file is a component.
+config.transformer.babelTransformerPath = require.resolve("react-native-svg-transformer/expo");
+config.resolver.assetExts = config.resolver.assetExts.filter((extension) => extension !== "svg");
+config.resolver.sourceExts.push("svg");
+
+module.exports = withNativeWind(config, {
+  input: "./global.css",
+  // A rem is 14 on phones unless told otherwise, and 16 in a browser.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

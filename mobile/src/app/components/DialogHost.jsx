@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { View } from "react-native";
+import Button from "@shared/components/Button";
+import Field from "@shared/components/Field";
+import Input from "@shared/components/Input";
+import Typography from "@shared/components/Typography";
+import { useOverlayStore } from "@shared/store/overlayStore";
+import Overlay from "./Overlay";
+
+function Dialog({ title, message, field, confirmLabel, declineLabel = "Cancel", answer }) {
+  const [text, setText] = useState("");
+  const [problem, setProblem] = useState(null);
+  const { rule, ...input } = field ?? {};
+
+  function confirm() {
+    if (!field) return answer(true);
+    const { data, error } = rule.safeParse(text);
+    if (error) setProblem(error.issues[0].message);
+    else answer(data);
+  }
+
+  return (
+    <Overlay label={title} onDismiss={() => answer(null)}>
+      {/* High on the screen, where no keyboard reaches. */}
+      <View className="mt-28 w-[88%] max-w-sm gap-3 self-center rounded-dialog border border-line bg-surface p-5">
+        <Typography role="heading" variant="heading">
+          {title}
+        </Typography>
+        {message && (
+          <Typography variant="secondary" tone="muted">
+            {message}
+          </Typography>
+        )}
+        {field && (
+          <Field label={field.label} error={problem}>
+            <Input
+              autoFocus
+              value={text}
+              onChangeText={setText}
+              onSubmitEditing={confirm}
+              {...input}
+            />
+          </Field>
+        )}
+        <View className="mt-1 flex-row gap-2">
+          <Button
+            kind="secondary"
+            title={declineLabel}
+            onPress={() => answer(false)}
+            className="flex-1"
+          />
+          <Button title={confirmLabel} onPress={confirm} className="flex-1" />
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+/** Draws the question that `ask` puts. */
+export default function DialogHost() {
+  const dialog = useOverlayStore((overlays) => overlays.dialog);
+  return dialog && <Dialog {...dialog} />;
+}

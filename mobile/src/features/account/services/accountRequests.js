@@ -1,0 +1,15 @@
+import { http } from "@shared/libs/http";
+
+export const requestSignUp = (credentials, sendKey) =>
+  http.post("/auth/signup", credentials, { sendKey });
+
+export const requestSignIn = (credentials) => http.post("/auth/login", credentials);
+
+export const requestSignOut = () => http.post("/auth/logout", {});
+
+export const claimUsername = (input) => http.post("/auth/username", input);
+
+export const checkUsername = (username, signal) =>
+  http.get("/auth/username", { params: { username }, signal });
+
+export const fetchMe = (signal) => http.get("/me", { signal });

@@ -1,0 +1,2 @@
+export { default as AddEntityScreen } from "./screens/AddEntity/AddEntityScreen";
+export { default as WriteArticleScreen } from "./screens/WriteArticle/WriteArticleScreen";

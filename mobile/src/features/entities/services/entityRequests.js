@@ -1,0 +1,7 @@
+import { http } from "@shared/libs/http";
+
+export const searchEntities = (q, signal) => http.get("/entities", { params: { q }, signal });
+
+export const fetchEntity = (id, signal) => http.get(`/entities/${id}`, { signal });
+
+export const sendEntity = (input, sendKey) => http.post("/entities", input, { sendKey });

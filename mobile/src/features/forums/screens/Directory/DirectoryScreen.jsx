@@ -1,0 +1,50 @@
+import { FORUM_TYPES } from "@charcha/contract";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import { useState } from "react";
+import { View } from "react-native";
+import ChipRow from "@shared/components/ChipRow";
+import PagedList from "@shared/components/PagedList";
+import Screen from "@shared/components/Screen";
+import SearchBox from "@shared/components/SearchBox";
+import TabHeader from "@shared/components/TabHeader";
+import { useSettledValue } from "@shared/hooks/useSettledValue";
+import { capitalize } from "@shared/utils/format";
+import { useDirectoryQuery } from "../../services/useDirectoryQuery";
+import ForumRow from "./components/ForumRow";
+
+const CHIPS = [
+  { value: undefined, title: "All" },
+  ...FORUM_TYPES.map((value) => ({ value, title: `${capitalize(value)}s` })),
+];
+
+const renderForum = ({ item }) => <ForumRow forum={item} />;
+
+export default function DirectoryScreen() {
+  const [type, setType] = useState();
+  const [text, setText] = useState("");
+  const q = useSettledValue(text.trim()) || undefined;
+  const query = useDirectoryQuery({ type, q });
+
+  const empty = q
+    ? { title: `No forum matches “${q}”`, message: "Try fewer letters, or another spelling." }
+    : {
+        title: "No forums here yet",
+        message: "Each show, actor, movie and channel gets one when it is added.",
+      };
+
+  return (
+    <Screen isTab>
+      <TabHeader title="Forums" />
+      <View className="px-4 pb-1.5">
+        <SearchBox label="Search forums" value={text} onChange={setText} />
+      </View>
+      <ChipRow label="Kind of forum" options={CHIPS} value={type} onChange={setType} />
+      <PagedList
+        key={`${type}:${q}`}
+        query={query}
+        renderItem={renderForum}
+        empty={{ icon: MessagesSquare, ...empty }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { http } from "@shared/libs/http";
+
+export const fetchForums = ({ signal, ...params }) => http.get("/forums", { params, signal });
+
+export const fetchForum = (id, signal) => http.get(`/forums/${id}`, { signal });

@@ -1,0 +1,3 @@
+export const memberKeys = {
+  member: (id) => ["members", "member", id],
+};

@@ -1,0 +1,2 @@
+export { useAppearanceSync } from "./hooks/useAppearanceSync";
+export { default as SettingsScreen } from "./screens/Settings/SettingsScreen";

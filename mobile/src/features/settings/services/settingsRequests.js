@@ -1,0 +1,3 @@
+import { http } from "@shared/libs/http";
+
+export const sendSettings = (changes) => http.patch("/me/settings", changes);

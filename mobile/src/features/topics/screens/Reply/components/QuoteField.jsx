@@ -1,0 +1,41 @@
+import { MESSAGES } from "@charcha/contract";
+import X from "lucide-react-native/icons/x";
+import { useController } from "react-hook-form";
+import { View } from "react-native";
+import ErrorText from "@shared/components/ErrorText";
+import IconButton from "@shared/components/IconButton";
+import RichText from "@shared/components/richText/RichText";
+import Typography from "@shared/components/Typography";
+import { useThreadQuery } from "../../../services/useThreadQuery";
+
+/** The post that the reply quotes, if there is one. */
+export default function QuoteField({ control, topicId }) {
+  const { field, fieldState } = useController({ control, name: "quotePostId" });
+  const thread = useThreadQuery(topicId, { post: field.value }, { enabled: Boolean(field.value) });
+  if (!field.value) return null;
+
+  const post = thread.data?.posts.find(({ id }) => id === field.value);
+  const heading = post?.hidden
+    ? MESSAGES.postRemoved
+    : `Quoting ${post?.author.displayName ?? "a post"}`;
+  return (
+    <View className="mx-5 mt-1 gap-1">
+      <View className="flex-row rounded-tag border-l-2 border-muted bg-raised pl-2.5">
+        <View className="max-h-[76px] flex-1 overflow-hidden pt-2">
+          <Typography variant="secondary" weight="semibold">
+            {heading}
+          </Typography>
+          {post && <RichText html={post.body} />}
+        </View>
+        <IconButton
+          icon={X}
+          label="Remove quote"
+          tone="muted"
+          size={18}
+          onPress={() => field.onChange(null)}
+        />
+      </View>
+      <ErrorText message={fieldState.error?.message} />
+    </View>
+  );
+}

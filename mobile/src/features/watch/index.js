@@ -1,0 +1,1 @@
+export { default as WatchScreen } from "./screens/Watch/WatchScreen";

@@ -1,0 +1,58 @@
+import { itemTypeOf } from "@charcha/contract";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useEffect, useRef } from "react";
+import { View } from "react-native";
+import { keyOfItem } from "@shared/hooks/usePagedQuery";
+import { usePullToRefresh } from "@shared/hooks/usePullToRefresh";
+import { useRefetchOnFocus } from "@shared/hooks/useRefetchOnFocus";
+import { hasContent } from "@shared/utils/hasContent";
+import LoadState from "./LoadState";
+import MoreState from "./MoreState";
+
+// New items arrive at the top, and should be seen there rather than held out of view.
+const FOLLOW_THE_TOP = { disabled: true };
+
+/** A list from `usePagedQuery`, with its states, pull to refresh and paging. */
+export default function PagedList({ query, skeleton, empty, header, clearance = 16, ...props }) {
+  const list = useRef(null);
+  useScrollToTop(list);
+  useRefetchOnFocus(query);
+  const pull = usePullToRefresh(query.refresh);
+  const items = hasContent(query) ? query.data.items : [];
+
+  const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
+  const loadMore = () => hasNextPage && fetchNextPage({ cancelRefetch: false });
+
+  // A page can lose all its items to removals; the list then has no new end to reach.
+  const isStalled =
+    query.data?.endsOnEmptyPage && hasNextPage && !isFetching && !isFetchNextPageError;
+  useEffect(() => {
+    if (isStalled) fetchNextPage();
+  }, [isStalled, fetchNextPage]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={keyOfItem}
+      getItemType={itemTypeOf}
+      maintainVisibleContentPosition={FOLLOW_THE_TOP}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <LoadState query={query} skeleton={skeleton} empty={hasNextPage ? null : empty} />
+      }
+      ListFooterComponent={
+        <View style={{ paddingBottom: clearance }}>
+          {hasNextPage && <MoreState hasFailed={isFetchNextPageError} onRetry={loadMore} />}
+        </View>
+      }
+      {...pull}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import {
+  BlockquoteBridge,
+  BoldBridge,
+  BulletListBridge,
+  CoreBridge,
+  HardBreakBridge,
+  HeadingBridge,
+  HistoryBridge,
+  ImageBridge,
+  ItalicBridge,
+  LinkBridge,
+  ListItemBridge,
+  OrderedListBridge,
+  PlaceholderBridge,
+  RichText as WebEditor,
+  useBridgeState,
+  useEditorBridge,
+} from "@10play/tentap-editor";
+import { useState } from "react";
+import { View } from "react-native";
+import { useTheme } from "@shared/theme/palette";
+import { editorCss } from "./editorCss";
+
+const THEME = { webview: { backgroundColor: "transparent" } };
+
+const FORMATS = [
+  BoldBridge,
+  ItalicBridge,
+  LinkBridge,
+  BulletListBridge,
+  OrderedListBridge,
+  ListItemBridge,
+  BlockquoteBridge,
+  ImageBridge,
+  HardBreakBridge,
+  HistoryBridge,
+];
+
+/** The writing area, on tentap. It draws `renderToolbar({ active, commands })` below itself. */
+export default function EditorSurface({
+  initialHtml,
+  label,
+  placeholder,
+  hasHeadings,
+  autoFocus,
+  onChange,
+  renderToolbar,
+}) {
+  const { colors } = useTheme();
+  const [bridgeExtensions] = useState(() => [
+    ...FORMATS,
+    ...(hasHeadings ? [HeadingBridge] : []),
+    // tentap pastes this into a script between straight single quotes.
+    PlaceholderBridge.configureExtension({ placeholder: placeholder.replaceAll("'", "’") }),
+    CoreBridge.configureCSS(editorCss(colors)),
+  ]);
+
+  const editor = useEditorBridge({
+    bridgeExtensions,
+    initialContent: initialHtml,
+    autofocus: autoFocus,
+    theme: THEME,
+    onChange: async () => onChange(await editor.getHTML()),
+  });
+  const state = useBridgeState(editor);
+
+  return (
+    <>
+      <View className="flex-1">
+        <WebEditor editor={editor} accessibilityLabel={label} />
+      </View>
+      {renderToolbar({
+        active: {
+          bold: state.isBoldActive,
+          italic: state.isItalicActive,
+          list: state.isBulletListActive,
+          quote: state.isBlockquoteActive,
+          heading: Boolean(state.headingLevel),
+          link: state.isLinkActive,
+          hasSelection: state.canSetLink,
+        },
+        commands: {
+          bold: editor.toggleBold,
+          italic: editor.toggleItalic,
+          list: editor.toggleBulletList,
+          quote: editor.toggleBlockquote,
+          heading: () => editor.toggleHeading(2),
+          setLink: editor.setLink,
+          addPicture: editor.setImage,
+        },
+      })}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import Bold from "lucide-react-native/icons/bold";
+import Film from "lucide-react-native/icons/film";
+import Heading from "lucide-react-native/icons/heading";
+import ImagePlus from "lucide-react-native/icons/image-plus";
+import Italic from "lucide-react-native/icons/italic";
+import Link from "lucide-react-native/icons/link";
+import List from "lucide-react-native/icons/list";
+import TextQuote from "lucide-react-native/icons/text-quote";
+import { ScrollView, View } from "react-native";
+import { z } from "zod";
+import { useUpload } from "@shared/hooks/useUpload";
+import { showToast } from "@shared/libs/toast";
+import { ask } from "@shared/store/overlayStore";
+import { mediaUri } from "@shared/utils/mediaUri";
+import IconButton from "../IconButton";
+import UploadProgress from "../UploadProgress";
+
+const FORMATS = [
+  { name: "bold", label: "Bold", icon: Bold },
+  { name: "italic", label: "Italic", icon: Italic },
+  { name: "heading", label: "Heading", icon: Heading, isForArticles: true },
+  { name: "list", label: "List", icon: List },
+  { name: "quote", label: "Quotation", icon: TextQuote },
+];
+
+const LINK_QUESTION = {
+  title: "Add a link",
+  confirmLabel: "Add link",
+  field: {
+    label: "Address",
+    inputMode: "url",
+    autoCapitalize: "none",
+    rule: z
+      .string()
+      .trim()
+      .overwrite((address) => (/^https?:\/\//i.test(address) ? address : `https://${address}`))
+      .regex(/^\S+\.\S+$/, "Enter an address like example.com."),
+  },
+};
+
+function Toggle({ isActive = false, ...props }) {
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={isActive}
+      size={20}
+      tone={isActive ? "background" : "text"}
+      className={isActive ? "rounded-picture bg-text" : "rounded-picture"}
+      {...props}
+    />
+  );
+}
+
+export default function EditorToolbar({ active, commands, isArticle }) {
+  const upload = useUpload();
+
+  async function toggleLink() {
+    if (active.link) return commands.setLink("");
+    if (!active.hasSelection) return showToast("Select the words to link first.");
+    const address = await ask(LINK_QUESTION);
+    if (address) commands.setLink(address);
+  }
+
+  // A video stands in the editor as its picture; the server puts the video in its place.
+  const embed = (kind) =>
+    upload.start(kind, ({ url }) => commands.addPicture(mediaUri(url, "card")));
+  const uploadProps = { size: 20, disabled: upload.isUploading };
+
+  return (
+    <View className="border-t border-line">
+      <UploadProgress progress={upload.progress} />
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-0.5 px-2 py-1"
+      >
+        {FORMATS.filter(({ isForArticles }) => isArticle || !isForArticles).map(
+          ({ name, label, icon }) => (
+            <Toggle
+              key={name}
+              icon={icon}
+              label={label}
+              isActive={active[name]}
+              onPress={() => commands[name]()}
+            />
+          ),
+        )}
+        <Toggle icon={Link} label="Link" isActive={active.link} onPress={toggleLink} />
+        <IconButton
+          icon={ImagePlus}
+          label="Add a picture"
+          onPress={() => embed("photo")}
+          {...uploadProps}
+        />
+        {isArticle && (
+          <IconButton
+            icon={Film}
+            label="Add a video"
+            onPress={() => embed("video")}
+            {...uploadProps}
+          />
+        )}
+      </ScrollView>
+    </View>
+  );
+}

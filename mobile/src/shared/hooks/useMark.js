@@ -1,0 +1,41 @@
+import { showError } from "@shared/libs/toast";
+import { gateWrite } from "@shared/libs/writeGate";
+import { markKey, putMark, readMark, useMarkStore } from "@shared/store/markStore";
+
+const sending = new Set();
+
+// One request at a time for each mark, until the server holds the member's last tap.
+async function settle(key, before, send) {
+  sending.add(key);
+  let confirmed = before;
+  try {
+    do {
+      const wanted = readMark(key).isOn;
+      await send(wanted);
+      confirmed = wanted;
+    } while (readMark(key).isOn !== confirmed);
+  } catch (error) {
+    showError(error);
+  }
+  sending.delete(key);
+  // Signing out meanwhile has cleared the marks, and this one must not come back.
+  if (readMark(key)) putMark(key, { isOn: confirmed, settledAt: Date.now() });
+}
+
+/**
+ * A mark such as `liked` on an item. `toggle` shows the change at once on every screen, sends it with
+ * `send(isOn)`, and rolls it back if that fails. `countShift` corrects the item's own count meanwhile.
+ */
+export function useMark(item, { name, purpose, send }) {
+  const key = markKey(name, item);
+  const fetched = Boolean(item[name]);
+  const isOn = useMarkStore(({ marks }) => marks[key]?.isOn) ?? fetched;
+
+  const toggle = () =>
+    gateWrite(purpose, () => {
+      putMark(key, { isOn: !isOn });
+      if (!sending.has(key)) settle(key, isOn, send);
+    });
+
+  return { isOn, toggle, countShift: Number(isOn) - Number(fetched) };
+}

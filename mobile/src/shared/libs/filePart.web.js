@@ -1,0 +1,1 @@
+export const toFilePart = async ({ uri }) => (await fetch(uri)).blob();

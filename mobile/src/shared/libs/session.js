@@ -1,0 +1,32 @@
+import { handDraftsTo } from "@shared/store/draftStore";
+import { forgetMarks } from "@shared/store/markStore";
+import { useSessionStore } from "@shared/store/sessionStore";
+import { removeCacheFromDevice } from "./cacheOnDevice";
+import { forgetPreview } from "./navigation";
+import { queryClient } from "./queryClient";
+import { tokenVault } from "./tokenVault";
+
+/** Joins the stored user to the stored token. One without the other, as after a reinstall, is a guest. */
+export async function restoreSession() {
+  const token = await tokenVault.read().catch(() => null);
+  const { user } = useSessionStore.getState();
+  useSessionStore.setState(token && user ? { token, user } : { token: null, user: null });
+}
+
+export async function beginSession({ token, user }) {
+  await tokenVault.write(token);
+  handDraftsTo(user.id);
+  useSessionStore.setState({ token, user });
+  // What the guest was reading stays on screen while it is fetched again with the member's marks.
+  await queryClient.cancelQueries();
+  queryClient.invalidateQueries();
+}
+
+/** Forgets the member and all that was fetched for them. Their drafts wait for their return. */
+export async function endSession() {
+  useSessionStore.setState({ token: null, user: null });
+  forgetMarks();
+  forgetPreview();
+  queryClient.resetQueries();
+  await Promise.all([tokenVault.clear(), removeCacheFromDevice()]);
+}

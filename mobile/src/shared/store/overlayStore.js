@@ -1,0 +1,22 @@
+import { create } from "zustand";
+
+export const useOverlayStore = create(() => ({ menu: null, dialog: null }));
+
+/** Opens a sheet of `actions`: `{ label, icon, onPress, isSelected, isDestructive }`. Falsy ones are skipped. */
+export const openMenu = (title, actions) =>
+  useOverlayStore.setState({ menu: { title, actions: actions.filter(Boolean) } });
+
+export const closeMenu = () => useOverlayStore.setState({ menu: null });
+
+/**
+ * Asks a question: `{ title, message, confirmLabel, declineLabel, field: { label, rule, …input props } }`.
+ * Resolves to the field's value or true when confirmed, false when declined, and null when dismissed.
+ */
+export const ask = (question) =>
+  new Promise((resolve) => {
+    const answer = (value) => {
+      useOverlayStore.setState({ dialog: null });
+      resolve(value);
+    };
+    useOverlayStore.setState({ dialog: { ...question, answer } });
+  });

@@ -1,0 +1,14 @@
+// Renders the app's icon and splash from their SVG sources. Run it after changing either.
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
+import sharp from "sharp";
+import { MOBILE_FOLDER } from "./expo.js";
+
+const inMobile = (path) => join(MOBILE_FOLDER, path);
+const { schemes } = JSON.parse(await readFile(inMobile("src/shared/theme/tokens.json"), "utf8"));
+const wordmark = await readFile(inMobile("src/shared/assets/wordmark.svg"), "utf8");
+
+await sharp(inMobile("assets/icon.svg")).removeAlpha().toFile(inMobile("assets/icon.png"));
+await sharp(Buffer.from(wordmark.replace("currentColor", schemes.dark.text)))
+  .resize(1024)
+  .toFile(inMobile("assets/splash.png"));
