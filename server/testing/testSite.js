@@ -10,14 +10,18 @@ import { buildCharchaServer, openCharcha } from "../src/charcha.js";
 /** Set by `npm run test:postgres`: a server on which each test site makes a database of its own. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
+/** Options for tests that only one engine can run. The embedded one has a single connection. */
+export const NEEDS_POSTGRES = { skip: !POSTGRES_URL && "runs under npm run test:postgres" };
+export const NEEDS_EMBEDDED = { skip: Boolean(POSTGRES_URL) && "runs under npm test" };
+
 async function onPostgres(statement) {
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-/** Settings for an empty site, in memory unless POSTGRES_URL is set, and a function that removes it. */
-export async function createTestStorage() {
+/** Settings for an empty site, embedded unless POSTGRES_URL is set, and a function that removes it. */
+export async function createTestStorage({ inMemory = true } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), "charcha-test-"));
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const databaseUrl = POSTGRES_URL && Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
@@ -26,7 +30,7 @@ export async function createTestStorage() {
   return {
     settings: {
       ...readSettings({ DATA_DIR: dataDir, DATABASE_URL: databaseUrl, LOG_LEVEL: "error" }),
-      inMemory: true,
+      inMemory,
     },
     async remove() {
       if (databaseUrl) await onPostgres(`drop database ${name} with (force)`);

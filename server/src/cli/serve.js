@@ -5,6 +5,15 @@ import { OperatorError } from "#platform/errors.js";
 import { startSweeps } from "#platform/sweeps.js";
 import { buildCharchaServer } from "../charcha.js";
 
+const HANG_UP_INTERVAL = SECOND / 10;
+
+// Closing hangs up only on connections that are idle at that moment. One that a proxy keeps alive
+// after its last answer would hold the shutdown until it is cut short.
+async function drain(app) {
+  const hangingUp = setInterval(() => app.server.closeIdleConnections(), HANG_UP_INTERVAL);
+  await app.close().finally(() => clearInterval(hangingUp));
+}
+
 /** Serves an open site until a signal ends it, letting requests in hand finish first. */
 export async function serve(site) {
   const { host, port, publicUrl } = site.settings;
@@ -21,7 +30,7 @@ export async function serve(site) {
   const stopSweeps = startSweeps(site);
   closeWithGrace({ delay: 15 * SECOND, logger: site.log }, async ({ err }) => {
     if (err) site.log.fatal({ err }, "Stopping after an unexpected error");
-    await Promise.all([app.close(), stopSweeps()]);
+    await Promise.all([drain(app), stopSweeps()]);
     await site.close();
   });
   console.log(

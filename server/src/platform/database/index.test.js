@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { sql } from "kysely";
 import { openBareDatabase } from "#testing/databases.js";
-import { createTestStorage, POSTGRES_URL } from "#testing/testSite.js";
+import { createTestStorage, NEEDS_EMBEDDED } from "#testing/testSite.js";
 import { OperatorError } from "../errors.js";
 import { migrate } from "./migrate.js";
 import { isDuplicate } from "./sql.js";
@@ -89,24 +89,20 @@ test("large values and results arrive whole, and an error after many rows is an 
   assert.ok(rows.every(({ n }, index) => n === index + 1));
 });
 
-test(
-  "a session holds no more memory for having answered more",
-  { skip: POSTGRES_URL },
-  async () => {
-    const held = () =>
-      valueOf(sql`(select sum(used_bytes)::integer from pg_backend_memory_contexts)`);
-    async function work() {
-      for (let round = 0; round < 300; round += 1) {
-        await assertInStep(round);
-        for (const { statement } of FAILURES) await assert.rejects(statement.execute(db));
-      }
-      return held();
+test("a session holds no more memory for having answered more", NEEDS_EMBEDDED, async () => {
+  const held = () =>
+    valueOf(sql`(select sum(used_bytes)::integer from pg_backend_memory_contexts)`);
+  async function work() {
+    for (let round = 0; round < 300; round += 1) {
+      await assertInStep(round);
+      for (const { statement } of FAILURES) await assert.rejects(statement.execute(db));
     }
-    await work();
-    const before = await work();
-    assert.ok((await work()) - before < 20_000);
-  },
-);
+    return held();
+  }
+  await work();
+  const before = await work();
+  assert.ok((await work()) - before < 20_000);
+});
 
 test("migrations run once, and a newer release's database is refused", async () => {
   assert.deepEqual(await migrate(db), { wasEmpty: true });
