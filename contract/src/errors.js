@@ -8,6 +8,7 @@ export const ERROR_STATUS = {
   username_required: 403,
   topic_locked: 403,
   poll_closed: 403,
+  too_new: 403,
   not_found: 404,
   taken: 409,
   already_voted: 409,

@@ -11,3 +11,5 @@ export { ENTITY_TYPES } from "./schemas/entities.js";
 export { FEED_SOURCES } from "./schemas/feed.js";
 export { FORUM_TYPES } from "./schemas/forums.js";
 export { CATEGORY_NAMES } from "./schemas/news.js";
+export { REPORT_REASONS } from "./schemas/moderation.js";
+export { TOPIC_SORTS } from "./schemas/topics.js";

@@ -3,6 +3,8 @@ export const LIMITS = {
   email: { max: 254 },
   password: { min: 8, max: 200 },
   username: { min: 3, max: 20 },
+  displayName: { min: 1, max: 40 },
+  blocks: { max: 1000 },
   entityName: { min: 1, max: 200 },
   entityAliases: { max: 30 },
   articleTitle: { min: 5, max: 200 },
@@ -10,9 +12,12 @@ export const LIMITS = {
   articleTags: { max: 20 },
   topicTitle: { min: 5, max: 150 },
   postBody: { min: 1, max: 20_000 },
+  postMentions: { max: 30 },
   pollOptions: { min: 2, max: 10 },
   pollLabel: { min: 1, max: 100 },
   moderationReason: { min: 1, max: 500 },
+  suspensionDays: { min: 1, max: 3650 },
+  slowModeSeconds: { max: 3600 },
   searchText: { max: 200 },
   richTextNesting: { max: 40 },
   richTextTags: { max: 20_000 },
@@ -23,6 +28,12 @@ export const LIMITS = {
   videoBytes: { max: 200 * 1024 * 1024 },
 };
 
+/** What one post may hold while its author's account is under a day old. */
+export const NEWCOMER_LIMITS = { hours: 24, mentions: 3, pictures: 1 };
+
+/** Unread counts stop here, and show as "99+". */
+export const MAX_UNREAD = 100;
+
 export const POSTS_PER_PAGE = 30;
 export const LIST_PAGE_SIZE = 20;
 
@@ -31,3 +42,7 @@ export const PICTURE_SIZES = { thumb: 320, card: 800, full: 1600 };
 
 /** The page of a thread, from 1, that holds the post at `position`. */
 export const pageOfPosition = (position) => Math.max(1, Math.ceil(position / POSTS_PER_PAGE));
+
+/** Whether an account is still under NEWCOMER_LIMITS at `now`, in milliseconds. Staff never are. */
+export const isNewcomer = ({ role, createdAt }, now) =>
+  role === "member" && now - Date.parse(createdAt) < NEWCOMER_LIMITS.hours * 60 * 60 * 1000;

@@ -7,6 +7,8 @@ export const MESSAGES = {
   emptyFeed: "Follow shows and forums to build your feed",
   postRemoved: "This post was removed",
   newMember: "New member",
+  deletedMember: "Deleted member",
+  newcomer: "To keep spam out, a post on your first day can have up to 3 mentions and 1 picture.",
   topicLocked: "This topic is locked, so it takes no new replies or votes.",
   pollClosed: "This poll has closed.",
   alreadyVoted: "You've already voted in this poll.",

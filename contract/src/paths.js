@@ -18,3 +18,8 @@ export const mediaIdOf = (url) => /\/api\/media\/([0-9a-f]{32})\/[a-z]+$/.exec(u
 
 /** The same upload in another size. */
 export const mediaVariant = (url, variant) => mediaPath(mediaIdOf(url), variant);
+
+export const SOCKET_PATH = "/api/ws";
+
+/** The code with which the server closes a socket whose sign-in has ended. */
+export const SOCKET_SIGNED_OUT = 4401;

@@ -10,7 +10,8 @@ create table users (
   follower_count integer not null default 0,
   suspended_until timestamptz,
   suspension_reason text,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  deleted_at timestamptz
 );
 
 -- Under the C collation, letter case folds the same way in every locale.
@@ -23,3 +24,9 @@ create table sessions (
 );
 
 create index sessions_by_user on sessions (user_id);
+
+create table blocks (
+  user_id bigint not null references users,
+  blocked_id bigint not null references users,
+  primary key (user_id, blocked_id)
+);

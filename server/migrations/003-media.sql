@@ -15,6 +15,8 @@ create table media_uses (
   item_id bigint not null,
   media_id text not null references media,
   withdrawn boolean not null default false,
+  -- Edited out of the item, and kept only for moderators.
+  replaced boolean not null default false,
   primary key (item_type, item_id, media_id)
 );
 

@@ -5,6 +5,9 @@ create table topics (
   title text not null,
   pinned boolean not null default false,
   locked boolean not null default false,
+  hidden boolean not null default false,
+  spoiler boolean not null default false,
+  slow_seconds integer not null default 0,
   -- The position of the last post. Removed posts keep theirs, so pages and links never shift.
   last_position integer not null default 0,
   -- Posts that are not removed.
@@ -16,6 +19,8 @@ create table topics (
 );
 
 create index topics_by_activity on topics (forum_id, pinned, last_post_at, id);
+create index topics_by_size on topics (forum_id, pinned, post_count, id);
+create index topics_by_author on topics (author_id, id);
 create index topics_by_heat on topics (heat, id);
 
 create table posts (
@@ -27,11 +32,27 @@ create table posts (
   excerpt text not null,
   picture_id text references media,
   quote_post_id bigint references posts,
+  mentions text[] not null default '{}',
   like_count integer not null default 0,
   hidden boolean not null default false,
+  -- Hidden by its author, who took its words along. It cannot be restored.
+  deleted boolean not null default false,
   created_at timestamptz not null,
+  edited_at timestamptz,
   unique (topic_id, position)
 );
+
+create index posts_by_author on posts (author_id, id);
+create index removed_posts on posts (topic_id, position) where hidden;
+
+create table post_revisions (
+  id bigint generated always as identity primary key,
+  post_id bigint not null references posts,
+  body text not null,
+  replaced_at timestamptz not null
+);
+
+create index post_revisions_by_post on post_revisions (post_id);
 
 create table post_likes (
   user_id bigint not null references users,

@@ -1,12 +1,16 @@
 import { accounts, identify } from "#features/accounts";
+import { blocks } from "#features/blocks";
 import { entities } from "#features/entities";
 import { feed } from "#features/feed";
 import { follows } from "#features/follows";
 import { forums } from "#features/forums";
+import { live } from "#features/live";
 import { media } from "#features/media";
 import { members } from "#features/members";
 import { moderation } from "#features/moderation";
 import { news } from "#features/news";
+import { notifications } from "#features/notifications";
+import { reading } from "#features/reading";
 import { topics } from "#features/topics";
 import { buildServer } from "#platform/http/server.js";
 import { createLog } from "#platform/log.js";
@@ -22,6 +26,10 @@ const features = [
   news,
   follows,
   feed,
+  reading,
+  notifications,
+  live,
+  blocks,
   moderation,
 ];
 

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
-import { author, cardOf, count, timestamp } from "./common.js";
+import { plainText } from "../text.js";
+import { author, cardOf, count, id, timestamp } from "./common.js";
+import { mediaId } from "./media.js";
 
 export const ROLES = ["member", "editor", "moderator"];
 export const THEMES = ["system", "light", "dark"];
@@ -48,14 +50,34 @@ export const signInInput = z.object({ email, password: password.min(1, "Enter yo
 export const usernameInput = z.object({ username });
 export const usernameCheck = z.strictObject({ available: z.boolean() });
 
-export const settings = z.strictObject({ theme: z.enum(THEMES), accent: z.enum(ACCENTS) });
+export const deleteAccountInput = signInInput.pick({ password: true });
+
+export const profileInput = z
+  .object({ displayName: plainText("Your name", LIMITS.displayName), avatarId: mediaId.nullable() })
+  .partial();
+
+export const membersQuery = z.object({
+  q: z.string().max(LIMITS.username.max).regex(/^\w*$/),
+  topicId: id.optional(),
+});
+
+/** A setting that was never chosen is absent. Notifications are on until turned off. */
+export const settings = z.strictObject({
+  theme: z.enum(THEMES),
+  accent: z.enum(ACCENTS),
+  notifyReplies: z.boolean(),
+  notifyMentions: z.boolean(),
+});
 export const settingsInput = z.object(settings.shape).partial();
+
+export const suspension = z.strictObject({ reason: z.string(), until: timestamp }).nullable();
 
 export const user = author.extend({
   email: z.string(),
   role: z.enum(ROLES),
   status: z.enum(["active", "suspended", "deleted"]),
-  suspension: z.strictObject({ reason: z.string(), until: timestamp }).nullable(),
+  suspension,
+  blockedIds: z.array(id),
   createdAt: timestamp,
   settings: settings.partial(),
 });

@@ -44,6 +44,8 @@ export const author = z.strictObject({
 export const marks = {
   following: z.boolean().optional(),
   liked: z.boolean().optional(),
+  /** Posts on a topic; topics on a followed forum. */
+  unreadCount: count.optional(),
 };
 
 /** The schema of one item type's card: the shared fields, and those that the type adds. */

@@ -6,3 +6,5 @@ export * from "./forums.js";
 export * from "./media.js";
 export * from "./news.js";
 export * from "./topics.js";
+export * from "./moderation.js";
+export * from "./notifications.js";

@@ -6,6 +6,7 @@ import {
   author,
   cardOf,
   count,
+  cursorQuery,
   id,
   listInput,
   marks,
@@ -34,20 +35,37 @@ const postBody = richText("Your post", LIMITS.postBody);
 export const topicInput = z.object({
   title: plainText("The title", LIMITS.topicTitle),
   body: postBody,
+  spoiler: z.boolean().default(false),
   poll: pollInput.nullish(),
 });
 
 export const replyInput = z.object({ body: postBody, quotePostId: id.nullish() });
 
+export const topicChanges = z
+  .object({ title: topicInput.shape.title, spoiler: z.boolean() })
+  .partial();
+
+export const postChanges = z.object({ body: postBody });
+
+export const TOPIC_SORTS = ["latest", "unread", "top"];
+
+export const topicsQuery = cursorQuery.extend({ sort: z.enum(TOPIC_SORTS).default("latest") });
+
+export const readInput = z.object({ position: z.int32().min(1) });
+
+/** "watching" is told of every reply, "normal" of those to the member, and "muted" of nothing. */
+export const watchLevel = z.enum(["watching", "normal", "muted"]);
+
+export const watchInput = z.object({ level: watchLevel });
+
 export const voteInput = z.object({
   optionIds: listInput(id, { min: 1, max: LIMITS.pollOptions.max }, "Choose an option."),
 });
 
-export const reasonInput = z.object({ reason: plainText("The reason", LIMITS.moderationReason) });
-
 export const postsQuery = z.object({
   page: z.coerce.number("A page is a number from 1.").int().min(1).max(1_000_000).optional(),
   post: id.optional(),
+  resume: z.stringbool().optional(),
 });
 
 export const poll = z.strictObject({
@@ -69,6 +87,8 @@ export const topicCard = cardOf(z.literal("topic"), {
   picture: picture.nullable(),
   pinned: z.boolean(),
   locked: z.boolean(),
+  spoiler: z.boolean(),
+  slowSeconds: count,
   pollId: id.nullable(),
   postCount: count,
   likeCount: count,
@@ -76,7 +96,7 @@ export const topicCard = cardOf(z.literal("topic"), {
   lastPostAt: timestamp,
 });
 
-export const topic = topicCard.extend({ poll: poll.nullable() });
+export const topic = topicCard.extend({ poll: poll.nullable(), watchLevel });
 
 /** A removed post keeps its place, with an empty body and no author. */
 export const post = z.strictObject({
@@ -90,11 +110,33 @@ export const post = z.strictObject({
   body: z.string(),
   quotePostId: id.nullable(),
   quote: z
-    .strictObject({ hidden: z.boolean(), authorName: z.string().nullable(), excerpt: z.string() })
+    .strictObject({
+      hidden: z.boolean(),
+      authorId: id.nullable(),
+      authorName: z.string().nullable(),
+      excerpt: z.string(),
+    })
     .nullable(),
+  mentions: z.array(z.string()),
   likeCount: count,
   createdAt: timestamp,
+  editedAt: timestamp.nullable(),
   ...marks,
 });
 
-export const postsPage = z.strictObject({ items: z.array(post), page: count, pageCount: count });
+export const postsPage = z.strictObject({
+  items: z.array(post),
+  page: count,
+  pageCount: count,
+  /** With `?resume=true`: the first unread post, or the last when all are read. Null in a topic never opened. */
+  resumePostId: id.nullable().optional(),
+});
+
+/** A post outside its thread. Its title is its topic's. */
+export const postCard = cardOf(z.literal("post"), {
+  topicId: id,
+  forumId: id,
+  authorId: id,
+  position: count,
+  createdAt: timestamp,
+});

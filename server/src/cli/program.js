@@ -14,6 +14,7 @@ Settings are environment variables:
   DATABASE_URL  a PostgreSQL server to use in place of the embedded database
   PUBLIC_URL    the address at which people reach the site
   TRUST_PROXY   addresses of proxies whose X-Forwarded-For is believed
+  PUSH_RELAY_URL  your own relay, through which a closed app is notified
   LOG_LEVEL     info`;
 
 const emailOption = () =>

@@ -1,5 +1,11 @@
 import { found } from "./errors.js";
 
+/** Leaves out what was written by members whom the viewer has blocked. */
+export const withoutBlocked = (viewer, cards) =>
+  viewer?.blockedIds.length
+    ? cards.filter(({ authorId }) => !viewer.blockedIds.includes(authorId))
+    : cards;
+
 export const itemKey = (type, id) => `${type}:${id}`;
 
 /**
@@ -8,6 +14,7 @@ export const itemKey = (type, id) => `${type}:${id}`;
  *   type        its name in the API
  *   loadCards   (site, ids, viewer) => cards, in any order, without those the viewer may not see
  *   follow      optional: { target, table }, its name as a follow target and where followers are counted
+ *   inspect     optional: (site, id) => { authorId, copy }, hidden or not; it makes the type reportable
  *   highlights  optional: { filters, list }, what it offers a guest on Home, and under which chips
  *
  * Lists that mix types get their cards only from here, so none can show what its owner withholds.
@@ -15,8 +22,7 @@ export const itemKey = (type, id) => `${type}:${id}`;
 export function createItemRegistry(declarations) {
   const byType = new Map(declarations.map((declaration) => [declaration.type, declaration]));
 
-  /** The cards for `references` ({ type, id }), in their order. */
-  async function cards(site, references, viewer) {
+  async function load(site, references, viewer) {
     const loaded = new Map();
     for (const type of new Set(references.map((reference) => reference.type))) {
       const ids = references.filter((reference) => reference.type === type).map(({ id }) => id);
@@ -29,9 +35,13 @@ export function createItemRegistry(declarations) {
 
   return {
     all: declarations,
-    cards,
-    /** One card, or a 404. */
+    /** The cards for `references` ({ type, id }), in their order, for a list. */
+    cards: async (site, references, viewer) =>
+      withoutBlocked(viewer, await load(site, references, viewer)),
+    /** What moderation needs to know of an item, or a 404. */
+    inspect: async (site, { type, id }) => found(await byType.get(type).inspect(site, id), type),
+    /** One card that the viewer asked for, even from a member they have blocked, or a 404. */
     card: async (site, reference, viewer) =>
-      found((await cards(site, [reference], viewer))[0], reference.type),
+      found((await load(site, [reference], viewer))[0], reference.type),
   };
 }

@@ -7,7 +7,7 @@ import { itemKey } from "./items.js";
  *
  *   name        the field it sets
  *   appliesTo   (item type's declaration) => whether items of that type carry it
- *   select      (viewerId, ids, item type's declaration) => SQL giving `id` and `value` where it is set
+ *   select      (viewer, ids, item type's declaration) => SQL giving `id` and `value` where it is set
  *   unset       the value elsewhere
  */
 export const pairMarksWithTypes = (marks, itemTypes) =>
@@ -22,7 +22,7 @@ export async function withMarks(site, viewer, items) {
   const selects = site.markSlots.flatMap(({ mark, itemType }, slot) => {
     const ids = items.filter((item) => itemTypeOf(item) === itemType.type).map(({ id }) => id);
     if (ids.length === 0) return [];
-    const marked = mark.select(viewer.id, ids, itemType);
+    const marked = mark.select(viewer, ids, itemType);
     return sql`select ${sql.lit(slot)} as slot, id, to_jsonb(value) as value from (${marked}) marked`;
   });
   if (selects.length === 0) return items;

@@ -21,6 +21,9 @@ const environment = z.object({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: "must look like https://fans.example.com" })
     .optional(),
+  PUSH_RELAY_URL: z
+    .url({ protocol: /^https?$/, error: "must look like https://relay.example.com/push" })
+    .optional(),
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info"),
 });
@@ -40,6 +43,7 @@ export function readSettings(variables) {
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
+    pushRelayUrl: data.PUSH_RELAY_URL,
     trustProxy: data.TRUST_PROXY ?? false,
     logLevel: data.LOG_LEVEL,
   };

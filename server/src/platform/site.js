@@ -9,7 +9,7 @@ import { createWriter } from "./write.js";
 
 /**
  * Opens and migrates the database, and returns the `site` that every feature's functions take first.
- * A feature is `{ routes, itemTypes, marks, sweeps }`, each part optional.
+ * A feature is `{ routes, itemTypes, marks, sweeps, forgetUser }`, each part optional.
  */
 export async function openSite({ settings, features, log }) {
   const database = await openDatabase(settings, log);
@@ -46,7 +46,10 @@ export async function openSite({ settings, features, log }) {
     await database.peers.listen({
       onMessage: deliver,
       onDeaf: cache.pause,
-      onHearing: cache.resume,
+      onHearing() {
+        cache.resume();
+        events.emit("events.resumed");
+      },
     });
     site.isNew = (await migrate(site.db)).wasEmpty;
   } catch (error) {

@@ -4,7 +4,8 @@ import { forgetExpiredSessions } from "./sessions.js";
 
 export const accounts = { routes, sweeps: [{ schedule: EVERY_HOUR, run: forgetExpiredSessions }] };
 
-export { endAllSessions, identify, startSession } from "./sessions.js";
+export { endAllSessions, hashToken, identify, startSession } from "./sessions.js";
+export { resetProfile } from "./profile.js";
 export { forgiveWrongPasswords } from "./signIn.js";
 export {
   claimUsername,
@@ -15,4 +16,5 @@ export {
   setRole,
   suspendUser,
   updateUser,
+  userTag,
 } from "./users.js";

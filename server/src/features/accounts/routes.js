@@ -2,6 +2,7 @@ import { schemas } from "#contract";
 import { createOnce } from "#platform/createOnce.js";
 import { bearerToken } from "#platform/http/routes.js";
 import { takeTurn } from "#platform/rateLimits.js";
+import { deleteAccount, editProfile } from "./profile.js";
 import { endSession } from "./sessions.js";
 import { checkPassword, countAttempt, SIGN_UPS_PER_ADDRESS, signedIn } from "./signIn.js";
 import {
@@ -77,6 +78,24 @@ export const routes = [
     access: "account",
     answer: schemas.user,
     handle: (_site, { viewer }) => viewer,
+  },
+  {
+    route: "PATCH /me",
+    summary: "Change the user's display name or avatar",
+    access: "member",
+    body: schemas.profileInput,
+    answer: schemas.user,
+    async handle(site, { viewer, body }) {
+      await site.write((tx) => editProfile(tx, viewer, body));
+      return loadUser(site, viewer.id);
+    },
+  },
+  {
+    route: "DELETE /me",
+    summary: "Delete the account. Its posts stay, without its name",
+    access: "account",
+    body: schemas.deleteAccountInput,
+    handle: (site, { viewer, body }) => deleteAccount(site, viewer, body.password),
   },
   {
     route: "PATCH /me/settings",

@@ -6,7 +6,7 @@ import { loadUser } from "./users.js";
 const LIFETIME = 90 * DAY;
 const RENEW_WHEN_LEFT = 60 * DAY;
 
-const hashToken = (token) => hash("sha256", token, "base64url");
+export const hashToken = (token) => hash("sha256", token, "base64url");
 const sessionTag = (tokenHash) => `session:${tokenHash}`;
 
 /** Returns the token, of which only a hash is stored. */
@@ -23,9 +23,10 @@ async function endSessionsWhere(tx, column, value) {
   const ended = await tx.db
     .deleteFrom("sessions")
     .where(column, "=", value)
-    .returning("tokenHash")
+    .returning(["tokenHash", "userId"])
     .execute();
   tx.drop(...ended.map(({ tokenHash }) => sessionTag(tokenHash)));
+  if (ended.length > 0) tx.emit("session.ended", { userId: ended[0].userId });
 }
 
 export const endSession = (tx, token) => endSessionsWhere(tx, "tokenHash", hashToken(token));

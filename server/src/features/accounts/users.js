@@ -12,10 +12,19 @@ const STAFF_LIKE = new RegExp(
     "admin(istrator)?s?(?![a-z])",
     "moderator",
     APP_NAME,
+    "^member_\\d+$",
     "^_*(mods?|editors?|staff|support|team|official|system|deleted\\w*|everyone)[_\\d]*$",
   ].join("|"),
   "i",
 );
+
+export const soundsLikeStaff = (name) =>
+  STAFF_LIKE.test(
+    name
+      .normalize("NFKC")
+      .replace(/[^\p{L}\p{M}\p{N}_ ]/gu, "")
+      .replaceAll(" ", "_"),
+  );
 
 const usernameTaken = () => new Refusal("taken", MESSAGES.usernameTaken, { field: "username" });
 
@@ -31,6 +40,7 @@ function loadUserRow(site, id) {
       .selectFrom("users")
       .select(authorColumns("users"))
       .select(["email", "role", "settings", "suspendedUntil", "suspensionReason", "createdAt"])
+      .select(sql`array(select blocked_id from blocks where user_id = users.id)`.as("blockedIds"))
       .where("id", "=", id)
       .executeTakeFirstOrThrow(),
   );
@@ -46,6 +56,7 @@ export async function loadUser(site, id) {
     role: row.role,
     status: isSuspended ? "suspended" : "active",
     suspension: isSuspended ? { reason: row.suspensionReason, until: row.suspendedUntil } : null,
+    blockedIds: row.blockedIds,
     createdAt: row.createdAt,
     settings: row.settings,
   };
@@ -82,8 +93,11 @@ export async function updateUser(tx, id, changes) {
 export const saveSettings = (tx, id, changes) =>
   updateUser(tx, id, { settings: sql`settings || ${JSON.stringify(changes)}::jsonb` });
 
-export const suspendUser = (tx, id, { until, reason }) =>
-  updateUser(tx, id, { suspendedUntil: until, suspensionReason: reason });
+/** An `until` of null lifts the suspension. */
+export async function suspendUser(tx, id, { until, reason }) {
+  await updateUser(tx, id, { suspendedUntil: until, suspensionReason: reason });
+  tx.emit("account.changed", { userId: id });
+}
 
 export async function setRole(tx, id, role) {
   await updateUser(tx, id, { role });
@@ -91,7 +105,7 @@ export async function setRole(tx, id, role) {
 }
 
 export async function isUsernameFree(site, username) {
-  if (STAFF_LIKE.test(username)) return false;
+  if (soundsLikeStaff(username)) return false;
   const owner = await site.db
     .selectFrom("users")
     .select("id")
@@ -102,7 +116,7 @@ export async function isUsernameFree(site, username) {
 
 /** Gives an account its username, once. Only staff may take one that sounds like staff. */
 export async function claimUsername(tx, { id, role }, username) {
-  if (role === "member" && STAFF_LIKE.test(username)) throw usernameTaken();
+  if (role === "member" && soundsLikeStaff(username)) throw usernameTaken();
 
   const claimed = await tx.db
     .updateTable("users")

@@ -12,3 +12,11 @@ export async function recordActivity(tx, item, sources) {
     tx.db,
   );
 }
+
+/** Hands an item's activity from the source of `to`'s type that had it to `to`. */
+export const moveActivity = (tx, item, to) =>
+  tx.db
+    .updateTable("activity")
+    .set({ sourceId: to.id })
+    .where((row) => row.and({ itemType: item.type, itemId: item.id, sourceType: to.type }))
+    .execute();

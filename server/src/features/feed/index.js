@@ -2,4 +2,4 @@ import { routes } from "./routes.js";
 
 export const feed = { routes };
 
-export { recordActivity } from "./activity.js";
+export { moveActivity, recordActivity } from "./activity.js";

@@ -21,6 +21,6 @@ export const routes = [
     query: schemas.feedQuery.pick({ filter: true }),
     answer: schemas.listOf(schemas.card),
     handle: async (site, { viewer, query }) =>
-      markList(site, viewer, await loadHighlights(site, query)),
+      markList(site, viewer, await loadHighlights(site, viewer, query)),
   },
 ];

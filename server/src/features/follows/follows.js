@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { keepExisting, plus } from "#platform/database/sql.js";
+import { isAnyOf, keepExisting, plus } from "#platform/database/sql.js";
 import { found, invalid } from "#platform/errors.js";
 
 /** How the target's item type is followed, or a 404 when the viewer cannot see the target. */
@@ -9,6 +9,13 @@ async function findTarget(site, viewer, { targetType, targetId }) {
   found((await site.items.cards(site, references, viewer))[0], "page");
   return candidates[0].follow;
 }
+
+const countFollower = (tx, table, ids, change) =>
+  tx.db
+    .updateTable(table)
+    .set({ followerCount: plus("followerCount", change) })
+    .where(isAnyOf("id", ids))
+    .execute();
 
 export async function setFollowing(tx, viewer, target, isFollowing) {
   const { targetType, targetId } = target;
@@ -24,18 +31,31 @@ export async function setFollowing(tx, viewer, target, isFollowing) {
     : tx.db.deleteFrom("follows").where((row) => row.and(follow));
   if (!(await change.returning("userId").executeTakeFirst())) return;
 
-  await tx.db
-    .updateTable(table)
-    .set({ followerCount: plus("followerCount", isFollowing ? 1 : -1) })
-    .where("id", "=", targetId)
-    .execute();
+  await countFollower(tx, table, [targetId], isFollowing ? 1 : -1);
 }
 
 export const followingMark = {
   name: "following",
   unset: false,
   appliesTo: (itemType) => Boolean(itemType.follow),
-  select: (viewerId, ids, { follow }) => sql`
+  select: (viewer, ids, { follow }) => sql`
     select target_id as id, true as value from follows
-    where user_id = ${viewerId} and target_type = ${follow.target} and target_id = any(${ids})`,
+    where user_id = ${viewer.id} and target_type = ${follow.target} and target_id = any(${ids})`,
 };
+
+export async function forgetFollows(tx, userId) {
+  const ended = await tx.db
+    .deleteFrom("follows")
+    .where("userId", "=", userId)
+    .returning(["targetType", "targetId"])
+    .execute();
+  const tables = new Map(
+    tx.items.all.flatMap(({ follow }) => (follow ? [[follow.target, follow.table]] : [])),
+  );
+  for (const [target, table] of tables) {
+    const ids = ended
+      .filter(({ targetType }) => targetType === target)
+      .map(({ targetId }) => targetId);
+    await countFollower(tx, table, ids, -1);
+  }
+}

@@ -1,6 +1,6 @@
-import { followingMark } from "./follows.js";
+import { followingMark, forgetFollows } from "./follows.js";
 import { routes } from "./routes.js";
 
-export const follows = { routes, marks: [followingMark] };
+export const follows = { routes, marks: [followingMark], forgetUser: forgetFollows };
 
 export { setFollowing } from "./follows.js";

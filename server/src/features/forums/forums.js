@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { mediaPath, paths } from "#contract";
 import { isAnyOf, plus } from "#platform/database/sql.js";
 import { found } from "#platform/errors.js";
@@ -5,6 +6,8 @@ import { KEY, pageBy } from "#platform/paging.js";
 import { matchesWords, wordIndex } from "#platform/words.js";
 
 const BUSIEST_FIRST = { topicCount: KEY.count, id: KEY.id };
+
+const LATEST_FIRST = { activeAt: KEY.moment, id: KEY.id };
 
 const selectForums = (site) =>
   site.db
@@ -44,6 +47,22 @@ export async function listForums(site, { type, q, cursor }) {
   return { items: rows.map(toForum), nextCursor };
 }
 
+/** The forums that a member follows, the most recently active first. */
+export async function listFollowedForums(site, viewer, cursor) {
+  const activeAt = sql`coalesce(
+    (select max(at) from activity where source_type = 'forum' and source_id = forums.id), forums.created_at)`;
+  const followed = selectForums(site)
+    .select(activeAt.as("activeAt"))
+    .where(
+      sql`id in (select target_id from follows where user_id = ${viewer.id} and target_type = 'forum')`,
+    );
+
+  const { rows, nextCursor } = await pageBy(LATEST_FIRST, cursor).read(
+    site.db.selectFrom(followed.as("followed")).selectAll(),
+  );
+  return { items: rows.map(({ activeAt: _sortKey, ...row }) => toForum(row)), nextCursor };
+}
+
 export async function createEntityForum(tx, { id, type, name, aliases, imageId }) {
   await tx.db
     .insertInto("forums")
@@ -58,11 +77,11 @@ export async function createEntityForum(tx, { id, type, name, aliases, imageId }
     .execute();
 }
 
-/** Counts a new topic, or answers 404 when there is no such forum. */
-export async function countNewTopic(tx, forumId) {
+/** Counts a topic in (1) or out (-1), or answers 404 when there is no such forum. */
+export async function countTopic(tx, forumId, change) {
   const forum = await tx.db
     .updateTable("forums")
-    .set({ topicCount: plus("topicCount", 1) })
+    .set({ topicCount: plus("topicCount", change) })
     .where("id", "=", forumId)
     .returning("id")
     .executeTakeFirst();

@@ -1,6 +1,6 @@
 import { schemas } from "#contract";
 import { markItem, markList } from "#platform/marks.js";
-import { listForums, loadForum } from "./forums.js";
+import { listFollowedForums, listForums, loadForum } from "./forums.js";
 
 export const routes = [
   {
@@ -11,6 +11,15 @@ export const routes = [
     answer: schemas.listOf(schemas.forum),
     handle: async (site, { viewer, query }) =>
       markList(site, viewer, await listForums(site, query)),
+  },
+  {
+    route: "GET /me/forums",
+    summary: "The forums that the member follows, the most recently active first",
+    access: "account",
+    query: schemas.cursorQuery,
+    answer: schemas.listOf(schemas.forum),
+    handle: async (site, { viewer, query }) =>
+      markList(site, viewer, await listFollowedForums(site, viewer, query.cursor)),
   },
   {
     route: "GET /forums/:id",

@@ -7,6 +7,7 @@ export {
   loadUsableUploads,
   pictureColumn,
   recordUses,
+  replaceUses,
   setUsesWithdrawn,
   toPicture,
 } from "./uses.js";

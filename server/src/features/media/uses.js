@@ -42,16 +42,30 @@ export async function recordUses(tx, item, mediaIds) {
   tx.drop(...mediaIds.map(mediaTag));
 }
 
-/** Takes an item's uploads out of sight with it, or brings them back. */
-export async function setUsesWithdrawn(tx, item, withdrawn) {
+/** Takes the uploads of some items ({ type, ids }) out of sight with them, or brings them back. */
+export async function setUsesWithdrawn(tx, { type, ids }, withdrawn) {
   const uses = await tx.db
     .updateTable("mediaUses")
     .set({ withdrawn })
-    .where("itemType", "=", item.type)
-    .where("itemId", "=", item.id)
+    .where("itemType", "=", type)
+    .where(isAnyOf("itemId", ids))
+    .where("replaced", "=", false)
     .returning("mediaId")
     .execute();
   tx.drop(...uses.map(({ mediaId }) => mediaTag(mediaId)));
+}
+
+/** An item now shows these uploads. Those that it no longer shows are withdrawn, and stay so if it is restored. */
+export async function replaceUses(tx, item, mediaIds) {
+  const isReplaced = sql`media_id <> all(${mediaIds})`;
+  const earlier = await tx.db
+    .updateTable("mediaUses")
+    .set({ withdrawn: isReplaced, replaced: isReplaced })
+    .where((row) => row.and({ itemType: item.type, itemId: item.id }))
+    .returning("mediaId")
+    .execute();
+  tx.drop(...earlier.map(({ mediaId }) => mediaTag(mediaId)));
+  await recordUses(tx, item, mediaIds);
 }
 
 /** How an upload may be served. */

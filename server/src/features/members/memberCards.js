@@ -2,7 +2,7 @@ import { paths } from "#contract";
 import { isAnyOf } from "#platform/database/sql.js";
 import { authorColumns, toAuthor } from "./authors.js";
 
-function toCard({ author: columns, ...row }) {
+export function toMemberCard({ author: columns, ...row }) {
   const author = toAuthor(columns);
   return {
     type: "member",
@@ -14,16 +14,33 @@ function toCard({ author: columns, ...row }) {
   };
 }
 
+export const selectMembers = (site) =>
+  site.db
+    .selectFrom("users")
+    .select([authorColumns("users"), "role", "followerCount", "createdAt"]);
+
 export const memberType = {
   type: "member",
   follow: { target: "user", table: "users" },
-  async loadCards(site, ids) {
-    const rows = await site.db
+  async inspect(site, id) {
+    const row = await site.db
       .selectFrom("users")
-      .select([authorColumns("users"), "role", "followerCount", "createdAt"])
+      .select(authorColumns("users"))
+      .where("id", "=", id)
+      .executeTakeFirst();
+    if (!row) return null;
+    const { displayName, username, avatarUrl } = toAuthor(row.author);
+    const title = username ? `${displayName} (@${username})` : displayName;
+    return {
+      authorId: id,
+      copy: { title, body: "", imageUrl: avatarUrl, postId: null, targetPath: paths.member(id) },
+    };
+  },
+  async loadCards(site, ids) {
+    const rows = await selectMembers(site)
       .where(isAnyOf("id", ids))
       .where("username", "is not", null)
       .execute();
-    return rows.map(toCard);
+    return rows.map(toMemberCard);
   },
 };

@@ -1,5 +1,7 @@
-import { routes } from "./routes.js";
+import { actionRoutes } from "./actionRoutes.js";
+import { reviewRoutes } from "./reviewRoutes.js";
 
-export const moderation = { routes };
+export const moderation = { routes: [...actionRoutes, ...reviewRoutes] };
 
-export { moderate } from "./actions.js";
+export { flagTopic, hide } from "./contentActions.js";
+export { fileReport } from "./reports.js";

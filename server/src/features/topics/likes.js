@@ -26,6 +26,6 @@ export const likedMark = {
   name: "liked",
   unset: false,
   appliesTo: ({ type }) => type === "post",
-  select: (viewerId, ids) => sql`
-    select post_id as id, true as value from post_likes where user_id = ${viewerId} and post_id = any(${ids})`,
+  select: (viewer, ids) => sql`
+    select post_id as id, true as value from post_likes where user_id = ${viewer.id} and post_id = any(${ids})`,
 };

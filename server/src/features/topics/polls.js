@@ -50,7 +50,7 @@ async function countVoter(tx, pollId) {
     .returning([
       "multi",
       "closesAt",
-      sql`(select locked from topics where id = topic_id)`.as("locked"),
+      sql`(select locked or hidden from topics where id = topic_id)`.as("locked"),
     ])
     .executeTakeFirst();
   if (found(poll, "poll").locked) throw new Refusal("topic_locked", MESSAGES.topicLocked);

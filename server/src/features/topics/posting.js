@@ -1,15 +1,16 @@
 import { sql } from "kysely";
-import { MESSAGES } from "#contract";
+import { describeWait, MESSAGES } from "#contract";
 import { recordActivity } from "#features/feed";
-import { countNewTopic } from "#features/forums";
-import { loadUsableUploads, recordUses } from "#features/media";
+import { countTopic } from "#features/forums";
+import { recordUses } from "#features/media";
+import { markRead } from "#features/reading";
 import { HOUR, SECOND } from "#platform/clock.js";
 import { plus } from "#platform/database/sql.js";
 import { found, invalid, Refusal } from "#platform/errors.js";
 import { takeTurn } from "#platform/rateLimits.js";
-import { cleanRichText } from "#platform/richText/index.js";
 import { dropTopic } from "./cacheTags.js";
 import { createPoll } from "./polls.js";
+import { notifyOfPost, preparePost } from "./postContent.js";
 
 const POSTING_LIMIT = {
   name: "post",
@@ -17,6 +18,13 @@ const POSTING_LIMIT = {
   window: 10 * SECOND,
   message: "You can post once every 10 seconds.",
 };
+
+const slowModeOf = ({ id, slowSeconds }) => ({
+  name: `slow:${id}:${slowSeconds}`,
+  max: 1,
+  window: slowSeconds * SECOND,
+  message: `This topic is in slow mode: one post every ${describeWait(slowSeconds)}.`,
+});
 
 const HEAT_HALF_LIFE = 8 * HOUR;
 
@@ -38,61 +46,68 @@ async function advanceTopic(tx, topicId, author) {
       lastPostAt: tx.clock.now(),
       heat: heatAfterPost(tx.clock),
     })
-    .where("id", "=", topicId)
-    .returning(["id", "forumId", "locked", "lastPosition"])
+    .where((row) => row.and({ id: topicId, hidden: false }))
+    .returning(["id", "forumId", "authorId", "locked", "slowSeconds", "lastPosition"])
     .executeTakeFirst();
   if (found(topic, "topic").locked) throw new Refusal("topic_locked", MESSAGES.topicLocked);
   return topic;
 }
 
-async function checkQuote(tx, topicId, quotePostId) {
+async function findQuotedAuthor(tx, topicId, quotePostId) {
   const quoted = await tx.db
     .selectFrom("posts")
-    .select("id")
+    .select("authorId")
     .where((row) => row.and({ id: quotePostId, topicId, hidden: false }))
     .executeTakeFirst();
   if (!quoted)
     throw invalid("The post that you quoted is not in this topic any more.", "quotePostId");
+  return quoted.authorId;
 }
 
 /** Adds a post to a topic and returns its id. */
 export async function addPost(tx, author, topicId, { body, quotePostId }) {
-  const content = await cleanRichText(body, {
-    kind: "post",
-    loadUploads: (ids) => loadUsableUploads(tx, author, ids, { field: "body" }),
-  });
+  const { columns, mediaIds, mentionedIds } = await preparePost(tx, author, body);
   const topic = await advanceTopic(tx, topicId, author);
-  if (quotePostId) await checkQuote(tx, topicId, quotePostId);
+  const quotedIds = quotePostId ? [await findQuotedAuthor(tx, topicId, quotePostId)] : [];
+  if (topic.slowSeconds > 0 && author.role !== "moderator")
+    await takeTurn(tx, slowModeOf(topic), author.id);
   await takeTurn(tx, POSTING_LIMIT, author.id);
 
-  const { id } = await tx.db
+  const position = topic.lastPosition;
+  const post = await tx.db
     .insertInto("posts")
     .values({
       topicId,
-      position: topic.lastPosition,
+      position,
       authorId: author.id,
-      body: content.html,
-      excerpt: content.excerpt,
-      pictureId: content.pictureId,
+      ...columns,
       quotePostId,
       createdAt: tx.clock.now(),
     })
-    .returning("id")
+    .returning(["id", "topicId", "authorId"])
     .executeTakeFirst();
-  await recordUses(tx, { type: "post", id }, content.mediaIds);
+  await recordUses(tx, { type: "post", id: post.id }, mediaIds);
+  await markRead(tx, author.id, topicId, position);
 
-  const sources = [{ type: "forum", id: topic.forumId }];
-  if (topic.lastPosition === 1) sources.push({ type: "user", id: author.id });
+  const isReply = position > 1;
+  const sources = [
+    { type: "forum", id: topic.forumId },
+    ...(isReply ? [] : [{ type: "user", id: author.id }]),
+  ];
   await recordActivity(tx, { type: "topic", id: topicId }, sources);
+  await notifyOfPost(tx, post, {
+    mentionedIds,
+    answeredIds: isReply && [topic.authorId, ...quotedIds],
+  });
 
   dropTopic(tx, topic);
-  tx.emit("post.new", { topicId, postId: id });
-  return id;
+  tx.emit("post.new", { topicId, postId: post.id, position });
+  return post.id;
 }
 
 /** Starts a topic with its opening post and poll. Returns the topic's id. */
-export async function startTopic(tx, author, forumId, { title, body, poll }) {
-  await countNewTopic(tx, forumId);
+export async function startTopic(tx, author, forumId, { title, body, spoiler, poll }) {
+  await countTopic(tx, forumId, 1);
   const now = tx.clock.now();
   const { id } = await tx.db
     .insertInto("topics")
@@ -100,6 +115,7 @@ export async function startTopic(tx, author, forumId, { title, body, poll }) {
       forumId,
       authorId: author.id,
       title,
+      spoiler,
       lastPosterId: author.id,
       lastPostAt: now,
       createdAt: now,

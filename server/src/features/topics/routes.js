@@ -2,22 +2,24 @@ import { schemas } from "#contract";
 import { createOnce } from "#platform/createOnce.js";
 import { switchRoutes } from "#platform/http/routes.js";
 import { markItem, markList } from "#platform/marks.js";
+import { changeOwnTopic, deletePost, editPost } from "./editing.js";
 import { setLiked } from "./likes.js";
 import { castVote, loadPoll } from "./polls.js";
 import { addPost, startTopic } from "./posting.js";
 import { loadPost, loadThreadPage } from "./thread.js";
-import { listTopics, loadTopic } from "./topicCards.js";
+import { loadTopic } from "./topicCards.js";
+import { listTopics } from "./topicLists.js";
 
 export const routes = [
   {
     route: "GET /forums/:id/topics",
-    summary: "A forum's topics: pinned first, then by last activity",
+    summary: "A forum's topics, pinned first: the latest, the unread, or those with the most posts",
     access: "anyone",
     params: schemas.idParams,
-    query: schemas.cursorQuery,
+    query: schemas.topicsQuery,
     answer: schemas.listOf(schemas.topicCard),
     handle: async (site, { viewer, params, query }) =>
-      markList(site, viewer, await listTopics(site, params.id, query.cursor)),
+      markList(site, viewer, await listTopics(site, viewer, params.id, query)),
   },
   {
     route: "POST /forums/:id/topics",
@@ -43,14 +45,26 @@ export const routes = [
       markItem(site, viewer, await loadTopic(site, params.id, viewer)),
   },
   {
+    route: "PATCH /topics/:id",
+    summary: "Retitle one's own topic, or flag it as a spoiler",
+    access: "member",
+    params: schemas.idParams,
+    body: schemas.topicChanges,
+    answer: schemas.topic,
+    async handle(site, { viewer, params, body }) {
+      await site.write((tx) => changeOwnTopic(tx, viewer, params.id, body));
+      return loadTopic(site, params.id, viewer);
+    },
+  },
+  {
     route: "GET /topics/:id/posts",
-    summary: "A page of a thread, by its number or by a post in it",
+    summary: "A page of a thread, by its number, by a post in it, or at the first unread post",
     access: "anyone",
     params: schemas.idParams,
     query: schemas.postsQuery,
     answer: schemas.postsPage,
     handle: async (site, { viewer, params, query }) =>
-      markList(site, viewer, await loadThreadPage(site, params.id, query)),
+      markList(site, viewer, await loadThreadPage(site, viewer, params.id, query)),
   },
   {
     route: "POST /topics/:id/posts",
@@ -67,6 +81,25 @@ export const routes = [
         await createOnce(site, request, (tx) => addPost(tx, viewer, params.id, body)),
       );
     },
+  },
+  {
+    route: "PATCH /posts/:id",
+    summary: "Edit one's own post",
+    access: "member",
+    params: schemas.idParams,
+    body: schemas.postChanges,
+    answer: schemas.post,
+    async handle(site, { viewer, params, body }) {
+      await site.write((tx) => editPost(tx, viewer, params.id, body));
+      return loadPost(site, params.id);
+    },
+  },
+  {
+    route: "DELETE /posts/:id",
+    summary: "Delete one's own post",
+    access: "member",
+    params: schemas.idParams,
+    handle: (site, { viewer, params }) => site.write((tx) => deletePost(tx, viewer, params.id)),
   },
   {
     route: "POST /polls/:id/votes",

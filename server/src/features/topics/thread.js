@@ -1,7 +1,7 @@
 import { sql } from "kysely";
-import { pageOfPosition, paths, POSTS_PER_PAGE } from "#contract";
+import { pageOfPosition, POSTS_PER_PAGE } from "#contract";
 import { authorColumns, MEMBERS_TAG, toAuthor } from "#features/members";
-import { isAnyOf } from "#platform/database/sql.js";
+import { findResumePost } from "#features/reading";
 import { found } from "#platform/errors.js";
 import { topicTag } from "./cacheTags.js";
 
@@ -11,19 +11,23 @@ const REMOVED = {
   body: "",
   quotePostId: null,
   quote: null,
+  mentions: [],
+  editedAt: null,
   likeCount: 0,
 };
 
 // A quote is resolved on read, so that it loses its words when its source does.
 const quoteColumn = sql`(
-  select json_build_array(quoted.hidden, coalesce(display_name, username), quoted.excerpt)
+  select json_build_array(quoted.hidden, users.id::text, coalesce(display_name, username), quoted.excerpt)
   from posts quoted join users on users.id = quoted.author_id
   where quoted.id = posts.quote_post_id)`.as("quote");
 
 function toQuote(columns) {
   if (!columns) return null;
-  const [hidden, authorName, excerpt] = columns;
-  return hidden ? { hidden, authorName: null, excerpt: "" } : { hidden, authorName, excerpt };
+  const [hidden, authorId, authorName, excerpt] = columns;
+  return hidden
+    ? { hidden, authorId: null, authorName: null, excerpt: "" }
+    : { hidden, authorId, authorName, excerpt };
 }
 
 const selectPosts = (site) =>
@@ -40,7 +44,7 @@ const selectPosts = (site) =>
       "quotePostId",
       "likeCount",
     ])
-    .select(["posts.createdAt", authorColumns("writer"), quoteColumn]);
+    .select(["mentions", "posts.createdAt", "editedAt", authorColumns("writer"), quoteColumn]);
 
 const toPost = (row) => ({
   type: "post",
@@ -57,7 +61,7 @@ function loadPage(site, topicId, page) {
     const topic = await site.db
       .selectFrom("topics")
       .select("lastPosition")
-      .where("id", "=", topicId)
+      .where((row) => row.and({ id: topicId, hidden: false }))
       .executeTakeFirst();
     const pageCount = pageOfPosition(found(topic, "topic").lastPosition);
     const last = Math.min(page * POSTS_PER_PAGE, topic.lastPosition);
@@ -80,24 +84,14 @@ async function findPageOfPost(site, topicId, postId) {
   return pageOfPosition(found(post, "post").position);
 }
 
-/** One page of a thread: the one that holds `post` when that is given. */
-export const loadThreadPage = async (site, topicId, { page = 1, post }) =>
-  loadPage(site, topicId, post ? await findPageOfPost(site, topicId, post) : page);
+/** One page of a thread: by its number, by a post in it, or where the viewer's reading should `resume`. */
+export async function loadThreadPage(site, viewer, topicId, { page = 1, post, resume }) {
+  if (post) return loadPage(site, topicId, await findPageOfPost(site, topicId, post));
+  if (!resume) return loadPage(site, topicId, page);
 
-export const postType = {
-  type: "post",
-  async loadCards(site, ids) {
-    const rows = await site.db
-      .selectFrom("posts")
-      .innerJoin("topics", "topics.id", "posts.topicId")
-      .select(["posts.id", "topicId", "forumId", "title", "excerpt", "position"])
-      .where(isAnyOf("posts.id", ids))
-      .where("hidden", "=", false)
-      .execute();
-    return rows.map((row) => ({
-      type: "post",
-      ...row,
-      targetPath: paths.post(row.topicId, row.id),
-    }));
-  },
-};
+  const next = viewer && (await findResumePost(site, viewer, topicId));
+  return {
+    ...(await loadPage(site, topicId, pageOfPosition(next?.position ?? 1))),
+    resumePostId: next?.id ?? null,
+  };
+}

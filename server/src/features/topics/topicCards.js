@@ -1,18 +1,13 @@
 import { sql } from "kysely";
 import { paths } from "#contract";
-import { loadForum } from "#features/forums";
 import { pictureColumn, toPicture } from "#features/media";
-import { authorColumns, MEMBERS_TAG, toAuthor } from "#features/members";
+import { authorColumns, toAuthor } from "#features/members";
+import { loadWatchLevel } from "#features/reading";
 import { isAnyOf } from "#platform/database/sql.js";
-import { KEY, pageBy } from "#platform/paging.js";
-import { BUSIEST_TAG, topicListTag } from "./cacheTags.js";
 import { loadPoll } from "./polls.js";
 
-const PINNED_THEN_LATEST = { pinned: KEY.flag, lastPostAt: KEY.moment, "topics.id": KEY.id };
-const BUSIEST_FIRST = { heat: KEY.score, "topics.id": KEY.id };
-
 // The opening post is joined on read, so that once it is removed no card can show its words.
-const selectCards = (site) =>
+export const selectTopicCards = (site) =>
   site.db
     .selectFrom("topics")
     .innerJoin("forums", "forums.id", "topics.forumId")
@@ -22,47 +17,47 @@ const selectCards = (site) =>
       join.on(sql`posts.topic_id = topics.id and posts.position = 1 and not posts.hidden`),
     )
     .leftJoin("polls", "polls.topicId", "topics.id")
-    .select(["topics.id", "forumId", "topics.authorId", "title", "pinned", "locked", "postCount"])
-    .select(["lastPostAt", "topics.createdAt", "forums.name as forumName", "polls.id as pollId"])
+    .select([
+      "topics.id",
+      "forumId",
+      "topics.authorId",
+      "title",
+      "pinned",
+      "locked",
+      "spoiler",
+      "slowSeconds",
+    ])
+    .select([
+      "postCount",
+      "lastPostAt",
+      "topics.createdAt",
+      "forums.name as forumName",
+      "polls.id as pollId",
+    ])
     .select(["excerpt", "likeCount", pictureColumn("posts.pictureId")])
-    .select([authorColumns("starter"), authorColumns("latest", "lastPoster")]);
+    .select([authorColumns("starter"), authorColumns("latest", "lastPoster")])
+    .where(sql`not topics.hidden`);
 
-const toCard = (row) => ({
+/** A topic that is flagged as a spoiler previews nothing but its title. */
+export const toTopicCard = (row) => ({
   type: "topic",
   ...row,
   targetPath: paths.topic(row.id),
-  excerpt: row.excerpt ?? "",
+  excerpt: (!row.spoiler && row.excerpt) || "",
   likeCount: row.likeCount ?? 0,
-  picture: toPicture(row.picture),
+  picture: row.spoiler ? null : toPicture(row.picture),
   author: toAuthor(row.author),
   lastPoster: toAuthor(row.lastPoster),
 });
 
-export function listTopics(site, forumId, cursor) {
-  const page = pageBy(PINNED_THEN_LATEST, cursor);
-  const tag = topicListTag(forumId);
-
-  return site.cached({ key: `${tag}:${cursor}`, tags: [tag, MEMBERS_TAG] }, async () => {
-    const { rows, nextCursor } = await page.read(selectCards(site).where("forumId", "=", forumId));
-    if (rows.length === 0) await loadForum(site, forumId);
-    return { items: rows.map(toCard), nextCursor };
-  });
-}
-
-const listBusiest = (site) =>
-  site.cached({ key: BUSIEST_TAG, tags: [BUSIEST_TAG, MEMBERS_TAG] }, async () => {
-    const open = selectCards(site).where(sql`not locked and posts.id is not null`);
-    return (await pageBy(BUSIEST_FIRST).narrow(open).execute()).map(toCard);
-  });
-
-export const topicType = {
-  type: "topic",
-  loadCards: async (site, ids) =>
-    (await selectCards(site).where(isAnyOf("topics.id", ids)).execute()).map(toCard),
-  highlights: { filters: ["forums", "people"], list: listBusiest },
-};
+export const loadTopicCards = async (site, ids) =>
+  (await selectTopicCards(site).where(isAnyOf("topics.id", ids)).execute()).map(toTopicCard);
 
 export async function loadTopic(site, id, viewer) {
   const card = await site.items.card(site, { type: "topic", id }, viewer);
-  return { ...card, poll: card.pollId && (await loadPoll(site, card.pollId, viewer)) };
+  return {
+    ...card,
+    poll: card.pollId && (await loadPoll(site, card.pollId, viewer)),
+    watchLevel: await loadWatchLevel(site, viewer, id),
+  };
 }

@@ -1,43 +1,81 @@
+// Each function returns whether it changed anything.
 import { sql } from "kysely";
+import { moveActivity } from "#features/feed";
+import { countTopic } from "#features/forums";
 import { setUsesWithdrawn } from "#features/media";
 import { plus } from "#platform/database/sql.js";
-import { found } from "#platform/errors.js";
-import { dropTopic } from "./cacheTags.js";
+import { found, Refusal } from "#platform/errors.js";
+import { dropTopic, topicListTag } from "./cacheTags.js";
 
-/** Sets `locked` or `pinned`. Returns whether that changed anything. */
-export async function setTopicFlag(tx, id, flag, isOn) {
-  const topic = await tx.db
-    .selectFrom("topics")
-    .select(["id", "forumId", flag])
-    .where("id", "=", id)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (found(topic, "topic")[flag] === isOn) return false;
+const selectForUpdate = (tx) => tx.db.selectFrom("topics").selectAll().forNoKeyUpdate();
 
-  await tx.db.updateTable("topics").set(flag, isOn).where("id", "=", id).execute();
+/** Holds a topic's row until the write ends. Every change to a topic or its posts starts with this. */
+export const holdTopic = async (tx, id) =>
+  found(await selectForUpdate(tx).where("id", "=", id).executeTakeFirst(), "topic");
+
+export async function holdPost(tx, id) {
+  const ofPost = sql`id = (select topic_id from posts where id = ${id})`;
+  const topic = found(await selectForUpdate(tx).where(ofPost).executeTakeFirst(), "post");
+  return {
+    topic,
+    post: await tx.db.selectFrom("posts").selectAll().where("id", "=", id).executeTakeFirst(),
+  };
+}
+
+export function announcePostChange(tx, topic, post) {
   dropTopic(tx, topic);
+  tx.emit("post.changed", { topicId: topic.id, postId: post.id, position: post.position });
+}
+
+export async function applyToTopic(tx, topic, changes) {
+  if (Object.entries(changes).every(([column, value]) => topic[column] === value)) return false;
+  await tx.db.updateTable("topics").set(changes).where("id", "=", topic.id).execute();
+  dropTopic(tx, topic);
+  tx.emit("topic.changed", { topicId: topic.id });
   return true;
 }
 
-/** Hides a post with its pictures, or restores it. Returns whether that changed anything. */
+/** For columns that need nothing else done: `locked`, `pinned`, `slowSeconds`. */
+export const changeTopic = async (tx, id, changes) =>
+  applyToTopic(tx, await holdTopic(tx, id), changes);
+
+export async function moveTopic(tx, id, forumId) {
+  const topic = await holdTopic(tx, id);
+  await tx.items.card(tx, { type: "forum", id: forumId }, null);
+  if (!(await applyToTopic(tx, topic, { forumId }))) return false;
+
+  // In one order whichever way it moves, so that two opposite moves cannot deadlock.
+  for (const counted of topic.hidden ? [] : [topic.forumId, forumId].sort()) {
+    await countTopic(tx, counted, counted === forumId ? 1 : -1);
+  }
+  await moveActivity(tx, { type: "topic", id }, { type: "forum", id: forumId });
+  tx.drop(topicListTag(forumId));
+  return true;
+}
+
+/** Hides a topic with all its posts and pictures, or restores it. */
+export async function setTopicHidden(tx, id, hidden) {
+  const topic = await holdTopic(tx, id);
+  if (!(await applyToTopic(tx, topic, { hidden }))) return false;
+
+  await countTopic(tx, topic.forumId, hidden ? -1 : 1);
+  const shown = await tx.db
+    .selectFrom("posts")
+    .select("id")
+    .where(sql`topic_id = ${id} and not hidden`)
+    .execute();
+  await setUsesWithdrawn(tx, { type: "post", ids: shown.map((post) => post.id) }, hidden);
+  return true;
+}
+
+/** Hides a post with its pictures, or restores it. */
 export async function setPostHidden(tx, id, hidden) {
-  // The topic is locked first, as when posting, so that its last poster is worked out from settled rows.
-  const topic = await tx.db
-    .selectFrom("topics")
-    .select(["id", "forumId"])
-    .where("id", "=", sql`(select topic_id from posts where id = ${id})`)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  found(topic, "post");
+  const { topic, post } = await holdPost(tx, id);
+  if (post.hidden === hidden) return false;
+  if (post.deleted)
+    throw new Refusal("conflict", "Its author deleted this post, so it can't be restored.");
 
-  const changed = await tx.db
-    .updateTable("posts")
-    .set({ hidden })
-    .where((row) => row.and({ id, hidden: !hidden }))
-    .returning("id")
-    .executeTakeFirst();
-  if (!changed) return false;
-
+  await tx.db.updateTable("posts").set({ hidden }).where("id", "=", id).execute();
   const lastPosterId = sql`coalesce(
     (select author_id from posts where topic_id = topics.id and not hidden order by position desc limit 1),
     author_id)`;
@@ -46,7 +84,7 @@ export async function setPostHidden(tx, id, hidden) {
     .set({ postCount: plus("postCount", hidden ? -1 : 1), lastPosterId })
     .where("id", "=", topic.id)
     .execute();
-  await setUsesWithdrawn(tx, { type: "post", id }, hidden);
-  dropTopic(tx, topic);
+  await setUsesWithdrawn(tx, { type: "post", ids: [id] }, hidden || topic.hidden);
+  announcePostChange(tx, topic, post);
   return true;
 }

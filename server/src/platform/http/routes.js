@@ -4,6 +4,9 @@ import { ACCESS } from "./access.js";
 export const bearerToken = (request) =>
   /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1];
 
+// Browsers cannot put a header on a WebSocket.
+export const socketToken = ({ query }) => query.token && String(query.token);
+
 function schemaOf({ summary, access, params, query, body, answer }, status) {
   return {
     summary,
@@ -24,10 +27,11 @@ function schemaOf({ summary, access, params, query, body, answer }, status) {
  *   access     a key of ACCESS; without one the server does not start
  *   params, query, body, answer    schemas from the contract; no `answer` means 204
  *   status     201 for a create
+ *   connect    for a WebSocket: (site, socket, request); its token comes as ?token=
  *   handle     (site, request, reply) => the answer; `request.viewer` is null for a guest
  */
 export function addRoute(app, { site, identify }, declaration) {
-  const { route, access, answer, status = answer ? 200 : 204, handle } = declaration;
+  const { route, access, answer, status = answer ? 200 : 204, handle, connect } = declaration;
   const [method, url] = route.split(" ");
   const checkAccess = ACCESS[access];
   if (!checkAccess) throw new Error(`${route} does not say who may call it`);
@@ -38,10 +42,11 @@ export function addRoute(app, { site, identify }, declaration) {
     schema: schemaOf(declaration, status),
     // Before the body is read, so a stranger cannot make us receive an upload.
     async onRequest(request) {
-      const token = bearerToken(request);
+      const token = connect ? socketToken(request) : bearerToken(request);
       request.viewer = token ? await identify(site, token) : null;
       checkAccess(request.viewer);
     },
+    ...(connect && { wsHandler: (socket, request) => connect(site, socket, request) }),
     async handler(request, reply) {
       reply.code(status).header("cache-control", "private, no-cache");
       const result = await handle(site, request, reply);

@@ -6,6 +6,7 @@ import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import fastifyStatic from "@fastify/static";
 import swagger from "@fastify/swagger";
+import websocket from "@fastify/websocket";
 import Fastify, { LogController } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { APP_NAME, LIMITS } from "#contract";
@@ -88,6 +89,7 @@ export async function buildServer(
   app.addHook("onResponse", logRequest);
   acceptEmptyJson(app);
 
+  await app.register(websocket, { options: { maxPayload: 1024, closeTimeout: 2000 } });
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(cors, CROSS_ORIGIN);
   await app.register(etag, { weak: true });

@@ -7,6 +7,7 @@ import {
   STORED_UNITS_PER_VISIBLE,
 } from "#contract";
 import { invalid } from "../errors.js";
+import { linkMentions } from "./mentions.js";
 import { mendNesting } from "./nesting.js";
 import { sanitize } from "./sanitize.js";
 import { coverSpoilers, previewText, withoutSpoilers } from "./spoilers.js";
@@ -61,10 +62,11 @@ function checkCleaned(html, kind) {
 /**
  * Cleans a user's HTML once, on write, and derives all that readers need from it.
  * `loadUploads(ids)` returns the uploads that the text embeds, or refuses them.
+ * `findMembers(usernames)`, where mentions are allowed, returns `{ id, username }` for those that exist.
  *
- * Returns `{ html, text, excerpt, mediaIds, pictureId }`; the text, excerpt and picture hold no spoiler.
+ * Returns `{ html, text, excerpt, mediaIds, pictureId, mentioned }`; the text, excerpt and picture hold no spoiler.
  */
-export async function cleanRichText(html, { kind, loadUploads }) {
+export async function cleanRichText(html, { kind, loadUploads, findMembers }) {
   const sanitized = parseTree(sanitize(html, kind));
   const mediaIds = idsOf(findAll(sanitized, isMedia));
   const uploads = new Map((await loadUploads(mediaIds)).map((upload) => [upload.id, upload]));
@@ -72,11 +74,12 @@ export async function cleanRichText(html, { kind, loadUploads }) {
   const embedded = mapLeaves(sanitized, (leaf) =>
     isText(leaf) ? leaf : embed(leaf, uploads.get(mediaIdOf(leaf.attributes.src))),
   );
-  const nodes = dropBlankParagraphs(coverSpoilers(mendNesting(embedded)));
+  const tidy = dropBlankParagraphs(coverSpoilers(mendNesting(embedded)));
+  const { nodes, mentioned } = await linkMentions(tidy, findMembers);
   const cleanHtml = toHtml(nodes);
   checkCleaned(cleanHtml, kind);
 
   const text = collapseSpaces(previewText(nodes));
   const [pictureId = null] = idsOf(findAll(withoutSpoilers(nodes, ""), ({ tag }) => tag === "img"));
-  return { html: cleanHtml, text, excerpt: excerptOf(text), mediaIds, pictureId };
+  return { html: cleanHtml, text, excerpt: excerptOf(text), mediaIds, pictureId, mentioned };
 }

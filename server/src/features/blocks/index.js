@@ -1,0 +1,6 @@
+import { forgetBlocks } from "./blocks.js";
+import { routes } from "./routes.js";
+
+export const blocks = { routes, forgetUser: forgetBlocks };
+
+export { setBlocked } from "./blocks.js";

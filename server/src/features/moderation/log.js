@@ -1,0 +1,42 @@
+import { authorColumns, toAuthor } from "#features/members";
+import { KEY, pageBy } from "#platform/paging.js";
+
+/** Records who did what to an item ({ type, id }), and why. Returns the item's `{ authorId, copy }`. */
+export async function logAction(tx, moderator, action, item, reason = null) {
+  const { authorId, copy } = await tx.items.inspect(tx, item);
+  await tx.db
+    .insertInto("moderationLog")
+    .values({
+      moderatorId: moderator.id,
+      action,
+      itemType: item.type,
+      itemId: item.id,
+      postId: copy.postId,
+      memberId: authorId,
+      reason,
+      createdAt: tx.clock.now(),
+    })
+    .execute();
+  return { authorId, copy };
+}
+
+const toEntry = ({ itemType, itemId, ...row }) => ({
+  type: "action",
+  ...row,
+  item: { type: itemType, id: itemId },
+  moderator: toAuthor(row.moderator),
+  member: toAuthor(row.member),
+});
+
+export async function listActions(site, { cursor, memberId }) {
+  const { rows, nextCursor } = await pageBy({ "entry.id": KEY.id }, cursor).read(
+    site.db
+      .selectFrom("moderationLog as entry")
+      .innerJoin("users as actor", "actor.id", "moderatorId")
+      .innerJoin("users as subject", "subject.id", "memberId")
+      .select(["entry.id", "action", "itemType", "itemId", "postId", "reason", "entry.createdAt"])
+      .select([authorColumns("actor", "moderator"), authorColumns("subject", "member")])
+      .$if(Boolean(memberId), (query) => query.where("memberId", "=", memberId)),
+  );
+  return { items: rows.map(toEntry), nextCursor };
+}

@@ -1,0 +1,16 @@
+import { EVERY_HOUR } from "#platform/sweeps.js";
+import { forgetNotifications, forgetOldNotifications } from "./inbox.js";
+import { sendDuePushes } from "./push.js";
+import { routes } from "./routes.js";
+
+export const notifications = {
+  routes,
+  sweeps: [
+    { schedule: "*/2 * * * * *", run: sendDuePushes },
+    { schedule: EVERY_HOUR, run: forgetOldNotifications },
+  ],
+  forgetUser: forgetNotifications,
+};
+
+export { loadNotifications } from "./inbox.js";
+export { notifyOfItem, notifyOfModeration } from "./notify.js";
