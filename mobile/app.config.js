@@ -22,6 +22,7 @@ module.exports = {
   plugins: [
     "expo-font",
     "expo-image",
+    "expo-notifications",
     "expo-secure-store",
     "expo-video",
     "expo-web-browser",

@@ -2,6 +2,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { keepCacheOnDevice, restoreCache } from "@shared/libs/cacheOnDevice";
 import { watchConnection } from "@shared/libs/connection";
+import { startLive } from "@shared/libs/live";
 import { restoreSession } from "@shared/libs/session";
 import { restoreDeviceStores } from "@shared/store/deviceStore";
 import { useSessionStore } from "@shared/store/sessionStore";
@@ -30,6 +31,8 @@ export function useStartup() {
   }, []);
 
   useEffect(() => (isRestored ? keepCacheOnDevice(userId) : undefined), [isRestored, userId]);
+
+  useEffect(() => (isRestored ? startLive() : undefined), [isRestored]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

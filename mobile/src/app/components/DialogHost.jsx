@@ -8,9 +8,9 @@ import { useOverlayStore } from "@shared/store/overlayStore";
 import Overlay from "./Overlay";
 
 function Dialog({ title, message, field, confirmLabel, declineLabel = "Cancel", answer }) {
-  const [text, setText] = useState("");
+  const { rule, initialValue = "", ...input } = field ?? {};
+  const [text, setText] = useState(initialValue);
   const [problem, setProblem] = useState(null);
-  const { rule, ...input } = field ?? {};
 
   function confirm() {
     if (!field) return answer(true);

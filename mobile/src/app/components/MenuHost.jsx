@@ -36,7 +36,7 @@ export default function MenuHost() {
               variant="label"
               weight="medium"
               tone="muted"
-              numberOfLines={1}
+              numberOfLines={2}
               className="px-4 pb-1 pt-4"
             >
               {menu.title}

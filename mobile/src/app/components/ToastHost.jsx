@@ -1,20 +1,34 @@
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
+import Tappable from "@shared/components/Tappable";
 import Typography from "@shared/components/Typography";
 
 const CLEAR_OF_TAB_BAR = 76;
 
-const TOASTS = {
-  notice: ({ text1, isVisible }) =>
-    isVisible && (
-      <View role="alert" aria-live="polite" className="mx-4 rounded-card bg-text px-4 py-3">
-        <Typography variant="secondary" weight="medium" tone="background">
-          {text1}
-        </Typography>
-      </View>
-    ),
-};
+function renderNotice({ text1, isVisible, hide, props: { onPress } }) {
+  if (!isVisible) return null;
+  const notice = (
+    <View role="alert" aria-live="polite" className="mx-4 rounded-card bg-text px-4 py-3">
+      <Typography variant="secondary" weight="medium" tone="background">
+        {text1}
+      </Typography>
+    </View>
+  );
+  if (!onPress) return notice;
+
+  function open() {
+    hide();
+    onPress();
+  }
+  return (
+    <Tappable role="link" onPress={open} className="max-w-full">
+      {notice}
+    </Tappable>
+  );
+}
+
+const TOASTS = { notice: renderNotice };
 
 export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();

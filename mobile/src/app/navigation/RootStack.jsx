@@ -1,10 +1,13 @@
 import { APP_NAME } from "@charcha/contract";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
 import { resumeSignUp } from "@features/account";
+import { usePush } from "@features/notifications";
 import { navigator } from "@shared/libs/navigation";
 import { useTheme } from "@shared/theme/palette";
 import CrashGuard from "./components/CrashGuard";
+import RoleOnly from "./components/RoleOnly";
 import { linking } from "./linking";
 import { SCREENS } from "./screens";
 import Tabs from "./Tabs";
@@ -14,12 +17,23 @@ const Stack = createNativeStackNavigator();
 const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 const TASK_OPTIONS = { animation: "slide_from_bottom" };
 
-const guardScreen = ({ children }) => <CrashGuard>{children}</CrashGuard>;
+function guardScreen({ route, children }) {
+  const role = SCREENS.find(({ name }) => name === route.name)?.role;
+  return <CrashGuard>{role ? <RoleOnly role={role}>{children}</RoleOnly> : children}</CrashGuard>;
+}
 
 export default function RootStack() {
   const { scheme, colors } = useTheme();
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: colors.background } };
+
+  const [isReady, setIsReady] = useState(false);
+  usePush(isReady);
+
+  function start() {
+    setIsReady(true);
+    resumeSignUp();
+  }
 
   return (
     <NavigationContainer
@@ -27,7 +41,7 @@ export default function RootStack() {
       linking={linking}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
-      onReady={resumeSignUp}
+      onReady={start}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,3 +1,4 @@
 export { useAccountSync } from "./hooks/useAccountSync";
+export { default as DeleteAccountScreen } from "./screens/DeleteAccount/DeleteAccountScreen";
 export { default as SignInScreen } from "./screens/SignIn/SignInScreen";
-export { adoptUser, resumeSignUp, signOut } from "./services/accountFlow";
+export { adoptUser, editProfile, resumeSignUp, signOut } from "./services/accountFlow";

@@ -1,8 +1,8 @@
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
+import { usePictureSource } from "@shared/hooks/usePictureSource";
 import tokens from "@shared/theme/tokens.json";
-import { mediaUri } from "@shared/utils/mediaUri";
 import Typography from "./Typography";
 
 const HUES = Object.values(tokens.accents);
@@ -13,6 +13,7 @@ const hueOf = (name) =>
 
 /** A picture, or else a gradient with an initial. People are round; shows and films are `isSquare`. */
 export default function Avatar({ name, url, size = 36, isSquare }) {
+  const source = usePictureSource(url, "thumb");
   const { dark, light } = hueOf(name);
   const frame = { width: size, height: size, borderRadius: isSquare ? size * 0.22 : size / 2 };
   const initial = {
@@ -27,13 +28,8 @@ export default function Avatar({ name, url, size = 36, isSquare }) {
       className="items-center justify-center overflow-hidden bg-raised"
       style={frame}
     >
-      {url ? (
-        <Image
-          source={{ uri: mediaUri(url, "thumb") }}
-          recyclingKey={url}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+      {source ? (
+        <Image {...source} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       ) : (
         <>
           <LinearGradient

@@ -1,9 +1,11 @@
+import { visibleLength } from "@charcha/contract";
 import { useController } from "react-hook-form";
 import Field from "./Field";
 import Input from "./Input";
+import LimitCounter from "./LimitCounter";
 
-/** A form's text input, with its label and error. */
-export default function TextField({ control, name, label, hidesLabel, ...props }) {
+/** A form's text input, with its label and error, and a counter near its `limit`. */
+export default function TextField({ control, name, label, hidesLabel, limit, ...props }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -20,6 +22,7 @@ export default function TextField({ control, name, label, hidesLabel, ...props }
         isInvalid={Boolean(error)}
         {...props}
       />
+      {limit && <LimitCounter text={value} limit={limit} measure={visibleLength} />}
     </Field>
   );
 }

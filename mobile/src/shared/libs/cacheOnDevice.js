@@ -17,7 +17,7 @@ const MAX_CHARACTERS = 600_000;
 /** Keeps the pages that hold a list's first 50 items. */
 function trimList(query) {
   const { pages, pageParams } = query.state.data;
-  if (!pages || query.meta?.keepsAllPages) return query;
+  if (!pages) return query;
   let itemCount = 0;
   const lastKept = pages.findIndex((page) => (itemCount += page.items.length) >= ITEMS_PER_LIST);
   if (lastKept < 0) return query;

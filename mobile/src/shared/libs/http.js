@@ -68,8 +68,9 @@ async function send({ sendKey, headers, ...config }) {
 export const http = {
   get: (url, options) => send({ method: "get", url, ...options }),
   post: (url, data, options) => send({ method: "post", url, data, ...options }),
+  put: (url, data = {}) => send({ method: "put", url, data }),
+  delete: (url, data) => send({ method: "delete", url, data }),
   patch: (url, data) => send({ method: "patch", url, data }),
   /** PUT to turn something on, with `data` if it takes any, and DELETE to turn it off. */
-  turn: (url, isOn, data = {}) =>
-    send(isOn ? { method: "put", url, data } : { method: "delete", url }),
+  turn: (url, isOn, data) => (isOn ? http.put(url, data) : http.delete(url)),
 };

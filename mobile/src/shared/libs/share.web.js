@@ -1,10 +1,8 @@
-import { setStringAsync } from "expo-clipboard";
+import { copyLink } from "./copyLink";
 import { SERVER_ORIGIN } from "./serverOrigin";
-import { showToast } from "./toast";
 
 export async function shareCard({ title, targetPath }) {
-  const url = `${SERVER_ORIGIN}${targetPath}`;
+  if (!navigator.share) return copyLink(targetPath);
   // The promise is rejected when the person closes the sheet.
-  if (navigator.share) return navigator.share({ title, url }).catch(() => {});
-  showToast((await setStringAsync(url)) ? "Link copied" : url);
+  await navigator.share({ title, url: `${SERVER_ORIGIN}${targetPath}` }).catch(() => {});
 }

@@ -9,7 +9,7 @@ export const openMenu = (title, actions) =>
 export const closeMenu = () => useOverlayStore.setState({ menu: null });
 
 /**
- * Asks a question: `{ title, message, confirmLabel, declineLabel, field: { label, rule, …input props } }`.
+ * Asks a question: `{ title, message, confirmLabel, declineLabel, field: { label, rule, initialValue, …input props } }`.
  * Resolves to the field's value or true when confirmed, false when declined, and null when dismissed.
  */
 export const ask = (question) =>

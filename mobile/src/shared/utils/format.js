@@ -1,3 +1,4 @@
+import { MAX_UNREAD } from "@charcha/contract";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
@@ -28,6 +29,8 @@ export function formatCount(count) {
   const [unit, suffix] = count < 1_000_000 ? [1000, "K"] : [1_000_000, "M"];
   return `${Math.floor(count / (unit / 10)) / 10}${suffix}`;
 }
+
+export const formatUnread = (count) => (count >= MAX_UNREAD ? `${MAX_UNREAD - 1}+` : String(count));
 
 export const countOf = (count, one, many = `${one}s`) =>
   `${formatCount(count)} ${count === 1 ? one : many}`;

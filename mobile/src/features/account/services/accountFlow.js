@@ -1,11 +1,18 @@
 import { randomUUID } from "expo-crypto";
-import { navigator, openScreen } from "@shared/libs/navigation";
+import { navigator, openScreen, openTab } from "@shared/libs/navigation";
 import { queryClient } from "@shared/libs/queryClient";
 import { beginSession, endSession } from "@shared/libs/session";
 import { handDraftsTo } from "@shared/store/draftStore";
 import { useSessionStore } from "@shared/store/sessionStore";
 import { accountKeys } from "./accountKeys";
-import { claimUsername, requestSignIn, requestSignOut, requestSignUp } from "./accountRequests";
+import {
+  claimUsername,
+  requestDeletion,
+  requestSignIn,
+  requestSignOut,
+  requestSignUp,
+  sendProfile,
+} from "./accountRequests";
 
 let signUpKey = null;
 
@@ -31,11 +38,23 @@ export async function signUp(credentials) {
 
 export const chooseUsername = async (input) => adoptUser(await claimUsername(input));
 
+export async function editProfile(changes) {
+  await adoptUser(await sendProfile(changes));
+  queryClient.invalidateQueries();
+}
+
+async function leaveDevice() {
+  openTab("Me");
+  handDraftsTo(null);
+  await endSession();
+}
+
+export const deleteAccount = (input) => requestDeletion(input).then(leaveDevice);
+
 /** Signs out on the device at once, whether or not the server can be told. */
 export async function signOut() {
   requestSignOut().catch(() => {});
-  handDraftsTo(null);
-  await endSession();
+  await leaveDevice();
 }
 
 /** A sign-up that was interrupted opens again at its username. */

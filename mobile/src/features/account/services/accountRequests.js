@@ -13,3 +13,7 @@ export const checkUsername = (username, signal) =>
   http.get("/auth/username", { params: { username }, signal });
 
 export const fetchMe = (signal) => http.get("/me", { signal });
+
+export const sendProfile = (changes) => http.patch("/me", changes);
+
+export const requestDeletion = (input) => http.delete("/me", input);

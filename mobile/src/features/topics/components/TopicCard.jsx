@@ -1,4 +1,6 @@
+import { paths } from "@charcha/contract";
 import ChartBar from "lucide-react-native/icons/chart-bar";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import Heart from "lucide-react-native/icons/heart";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { View } from "react-native";
@@ -6,7 +8,10 @@ import Avatar from "@shared/components/Avatar";
 import Card from "@shared/components/Card";
 import Picture from "@shared/components/Picture";
 import Tag from "@shared/components/Tag";
+import Tappable from "@shared/components/Tappable";
 import Typography from "@shared/components/Typography";
+import UnreadPill from "@shared/components/UnreadPill";
+import { openPath } from "@shared/libs/navigation";
 import { countOf, formatCount, timeAgo } from "@shared/utils/format";
 import { replyCountOf } from "../utils/replies";
 import Count from "./Count";
@@ -14,11 +19,19 @@ import Count from "./Count";
 export default function TopicCard({ item: topic }) {
   const { author, likeCount } = topic;
   const replyCount = replyCountOf(topic);
+  const openAuthor = author.username ? () => openPath(paths.member(author.id)) : undefined;
 
   return (
     <Card item={topic}>
       <View className="flex-row items-center gap-2.5">
-        <Avatar name={author.displayName} url={author.avatarUrl} size={40} />
+        <Tappable
+          role="link"
+          label={`${author.displayName}'s profile`}
+          onPress={openAuthor}
+          className="-m-0.5 p-0.5"
+        >
+          <Avatar name={author.displayName} url={author.avatarUrl} size={40} />
+        </Tappable>
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
             <Typography
@@ -26,6 +39,8 @@ export default function TopicCard({ item: topic }) {
               weight="semibold"
               numberOfLines={1}
               className="max-w-[60%]"
+              onPress={openAuthor}
+              accessible={false}
             >
               {author.displayName}
             </Typography>
@@ -47,7 +62,7 @@ export default function TopicCard({ item: topic }) {
         )}
       </View>
       {topic.picture && <Picture url={topic.picture.url} aspectRatio={2} />}
-      <View className="flex-row gap-4 pt-0.5">
+      <View className="flex-row items-center gap-4 pt-0.5">
         <Count
           icon={MessageCircle}
           text={formatCount(replyCount)}
@@ -61,6 +76,10 @@ export default function TopicCard({ item: topic }) {
           aria-label={countOf(likeCount, "like")}
         />
         {topic.pollId && <Count icon={ChartBar} text="Poll" />}
+        {topic.spoiler && <Count icon={EyeOff} text="Spoilers" />}
+        <View className="flex-1 items-end">
+          <UnreadPill count={topic.unreadCount} />
+        </View>
       </View>
     </Card>
   );

@@ -1,7 +1,11 @@
 export const topicKeys = {
   lists: ["topics", "list"],
-  list: (forumId) => [...topicKeys.lists, forumId],
+  list: (filters) => [...topicKeys.lists, filters],
   everythingOf: (topicId) => ["topics", "topic", topicId],
   topic: (topicId) => [...topicKeys.everythingOf(topicId), "summary"],
-  thread: (topicId, start) => [...topicKeys.everythingOf(topicId), "thread", start],
+  pages: (topicId) => [...topicKeys.everythingOf(topicId), "page"],
+  page: (topicId, page) => [...topicKeys.pages(topicId), page],
+  post: (topicId, postId) => [...topicKeys.everythingOf(topicId), "post", postId],
+  start: (topicId, place, visit) => ["topics", "start", topicId, place, visit],
+  mentions: (typed, topicId) => ["topics", "mentions", typed, topicId],
 };

@@ -5,7 +5,7 @@ export const fetchTopics = (forumId, { signal, ...params }) =>
 
 export const fetchTopic = (id, signal) => http.get(`/topics/${id}`, { signal });
 
-/** `place` is `{ page }` or `{ post }`. */
+/** `place` is `{ page }`, `{ post }` or `{ resume: true }`. */
 export const fetchPosts = (topicId, place, signal) =>
   http.get(`/topics/${topicId}/posts`, { params: place, signal });
 
@@ -19,8 +19,25 @@ export const sendVote = (pollId, optionIds) => http.post(`/polls/${pollId}/votes
 
 export const sendLiked = (postId, isOn) => http.turn(`/posts/${postId}/like`, isOn);
 
-export const sendHidden = (postId, isOn, reason) =>
-  http.turn(`/posts/${postId}/hidden`, isOn, { reason });
+export const sendTopicChanges = (id, changes) => http.patch(`/topics/${id}`, changes);
 
-/** `flag` is "locked" or "pinned". */
-export const sendTopicFlag = (topicId, flag, isOn) => http.turn(`/topics/${topicId}/${flag}`, isOn);
+export const sendPostChanges = (id, changes) => http.patch(`/posts/${id}`, changes);
+
+export const sendPostDeletion = (id) => http.delete(`/posts/${id}`);
+
+export const sendReadPosition = (topicId, position) =>
+  http.put(`/topics/${topicId}/read`, { position });
+
+export const sendForumRead = (forumId) => http.put(`/forums/${forumId}/read`);
+
+export const sendWatchLevel = (topicId, level) => http.put(`/topics/${topicId}/watch`, { level });
+
+export const fetchBusiest = (signal) =>
+  http.get("/highlights", { params: { filter: "forums" }, signal });
+
+/** `kind` is "topics" or "replies". */
+export const fetchWritings = (memberId, kind, { signal, ...params }) =>
+  http.get(`/members/${memberId}/${kind}`, { params, signal });
+
+export const fetchMentions = (q, topicId, signal) =>
+  http.get("/mentions", { params: { q, topicId }, signal });

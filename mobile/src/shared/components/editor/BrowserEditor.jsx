@@ -15,14 +15,17 @@ const UNSUPPORTED = {
 };
 const SCROLLING_AREA = { flex: 1, minHeight: 0, overflowY: "auto" };
 
-const selectActive = ({ editor }) => ({
-  bold: editor.isActive("bold"),
-  italic: editor.isActive("italic"),
-  list: editor.isActive("bulletList"),
-  quote: editor.isActive("blockquote"),
-  heading: editor.isActive("heading"),
-  link: editor.isActive("link"),
-  hasSelection: !editor.state.selection.empty,
+const selectState = ({ editor }) => ({
+  doc: editor.getJSON(),
+  selection: { from: editor.state.selection.from, to: editor.state.selection.to },
+  active: {
+    bold: editor.isActive("bold"),
+    italic: editor.isActive("italic"),
+    list: editor.isActive("bulletList"),
+    quote: editor.isActive("blockquote"),
+    heading: editor.isActive("heading"),
+    link: editor.isActive("link"),
+  },
 });
 
 /** EditorSurface in a browser, on tiptap. */
@@ -51,7 +54,7 @@ export default function BrowserEditor({
     ],
   }));
   const editor = useEditor({ ...options, onUpdate: (update) => onChange(update.editor.getHTML()) });
-  const active = useEditorState({ editor, selector: selectActive });
+  const state = useEditorState({ editor, selector: selectState });
 
   const focused = () => editor.chain().focus();
   const wholeLink = () => focused().extendMarkRange("link");
@@ -62,6 +65,15 @@ export default function BrowserEditor({
     quote: () => focused().toggleBlockquote().run(),
     heading: () => focused().toggleHeading({ level: 2 }).run(),
     setLink: (href) => (href ? wholeLink().setLink({ href }) : wholeLink().unsetLink()).run(),
+    edit: ({ replacements, caret }) =>
+      replacements
+        .reduce(
+          (chain, { from, to, text }) =>
+            chain.insertContentAt({ from, to }, { type: "text", text }),
+          focused(),
+        )
+        .setTextSelection(caret)
+        .run(),
     // The paragraph takes the cursor, so that the next picture or word does not replace this one.
     addPicture: (src) =>
       focused()
@@ -76,7 +88,7 @@ export default function BrowserEditor({
     <>
       <style>{editorCss(colors)}</style>
       <EditorContent editor={editor} style={SCROLLING_AREA} />
-      {renderToolbar({ active, commands })}
+      {renderToolbar({ ...state, commands })}
     </>
   );
 }

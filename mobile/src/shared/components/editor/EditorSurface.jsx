@@ -36,7 +36,18 @@ const FORMATS = [
   HistoryBridge,
 ];
 
-/** The writing area, on tentap. It draws `renderToolbar({ active, commands })` below itself. */
+// tentap has no command for inserting text. tiptap leaves its editor on the element, where a script can reach it.
+const scriptFor = ({ replacements, caret }) => `
+  ${JSON.stringify(replacements)}
+    .reduce(
+      (chain, { from, to, text }) => chain.insertContentAt({ from, to }, { type: "text", text }),
+      document.querySelector(".ProseMirror").editor.chain().focus(),
+    )
+    .setTextSelection(${caret})
+    .run();
+  true;`;
+
+/** The writing area, on tentap. It draws `renderToolbar({ doc, selection, active, commands })` below itself. */
 export default function EditorSurface({
   initialHtml,
   label,
@@ -55,12 +66,17 @@ export default function EditorSurface({
     CoreBridge.configureCSS(editorCss(colors)),
   ]);
 
+  const [doc, setDoc] = useState(null);
+
   const editor = useEditorBridge({
     bridgeExtensions,
     initialContent: initialHtml,
     autofocus: autoFocus,
     theme: THEME,
-    onChange: async () => onChange(await editor.getHTML()),
+    onChange() {
+      editor.getHTML().then(onChange);
+      editor.getJSON().then(setDoc);
+    },
   });
   const state = useBridgeState(editor);
 
@@ -70,6 +86,8 @@ export default function EditorSurface({
         <WebEditor editor={editor} accessibilityLabel={label} />
       </View>
       {renderToolbar({
+        doc,
+        selection: state.selection,
         active: {
           bold: state.isBoldActive,
           italic: state.isItalicActive,
@@ -77,7 +95,6 @@ export default function EditorSurface({
           quote: state.isBlockquoteActive,
           heading: Boolean(state.headingLevel),
           link: state.isLinkActive,
-          hasSelection: state.canSetLink,
         },
         commands: {
           bold: editor.toggleBold,
@@ -87,6 +104,7 @@ export default function EditorSurface({
           heading: () => editor.toggleHeading(2),
           setLink: editor.setLink,
           addPicture: editor.setImage,
+          edit: (edit) => editor.injectJS(scriptFor(edit)),
         },
       })}
     </>

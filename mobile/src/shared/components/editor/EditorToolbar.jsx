@@ -1,4 +1,5 @@
 import Bold from "lucide-react-native/icons/bold";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import Film from "lucide-react-native/icons/film";
 import Heading from "lucide-react-native/icons/heading";
 import ImagePlus from "lucide-react-native/icons/image-plus";
@@ -14,6 +15,7 @@ import { ask } from "@shared/store/overlayStore";
 import { mediaUri } from "@shared/utils/mediaUri";
 import IconButton from "../IconButton";
 import UploadProgress from "../UploadProgress";
+import { wrapInSpoiler } from "./caret";
 
 const FORMATS = [
   { name: "bold", label: "Bold", icon: Bold },
@@ -51,12 +53,12 @@ function Toggle({ isActive = false, ...props }) {
   );
 }
 
-export default function EditorToolbar({ active, commands, isArticle }) {
+export default function EditorToolbar({ selection, active, commands, isArticle }) {
   const upload = useUpload();
 
   async function toggleLink() {
     if (active.link) return commands.setLink("");
-    if (!active.hasSelection) return showToast("Select the words to link first.");
+    if (selection.from === selection.to) return showToast("Select the words to link first.");
     const address = await ask(LINK_QUESTION);
     if (address) commands.setLink(address);
   }
@@ -87,6 +89,12 @@ export default function EditorToolbar({ active, commands, isArticle }) {
           ),
         )}
         <Toggle icon={Link} label="Link" isActive={active.link} onPress={toggleLink} />
+        <IconButton
+          icon={EyeOff}
+          label="Spoiler"
+          size={20}
+          onPress={() => commands.edit(wrapInSpoiler(selection))}
+        />
         <IconButton
           icon={ImagePlus}
           label="Add a picture"

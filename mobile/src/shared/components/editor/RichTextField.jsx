@@ -1,13 +1,48 @@
+import { measureRichText } from "@charcha/contract";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import ErrorText from "../ErrorText";
+import LimitCounter from "../LimitCounter";
+import { completeMention, mentionBeingTyped } from "./caret";
 import EditorSurface from "./EditorSurface";
 import EditorToolbar from "./EditorToolbar";
 
-/** A form's rich text. It fills the room that it is given, with its toolbar at the bottom. */
-export default function RichTextField({ control, name, isArticle = false, ...props }) {
+// Until a phone's editor has started, it reports no selection.
+const AT_THE_START = { from: 1, to: 1 };
+
+const measure = (html) => measureRichText(html).length;
+
+/**
+ * A form's rich text. It fills the room that it is given, with its toolbar at the bottom. While an @name
+ * is being typed, `renderMentions(typed, choose)` can offer usernames.
+ */
+export default function RichTextField({
+  control,
+  name,
+  limit,
+  isArticle = false,
+  renderMentions,
+  ...props
+}) {
   const { field, fieldState } = useController({ control, name });
   const [initialHtml] = useState(field.value);
+
+  function renderToolbar({ doc, selection = AT_THE_START, active, commands }) {
+    const typed = renderMentions ? mentionBeingTyped(doc, selection) : null;
+    const choose = (username) => commands.edit(completeMention(selection, typed, username));
+    return (
+      <>
+        <LimitCounter text={field.value} limit={limit} measure={measure} className="px-5 py-1" />
+        {typed !== null && renderMentions(typed, choose)}
+        <EditorToolbar
+          selection={selection}
+          active={active}
+          commands={commands}
+          isArticle={isArticle}
+        />
+      </>
+    );
+  }
 
   return (
     <>
@@ -16,7 +51,7 @@ export default function RichTextField({ control, name, isArticle = false, ...pro
         initialHtml={initialHtml}
         hasHeadings={isArticle}
         onChange={field.onChange}
-        renderToolbar={(editor) => <EditorToolbar {...editor} isArticle={isArticle} />}
+        renderToolbar={renderToolbar}
         {...props}
       />
     </>

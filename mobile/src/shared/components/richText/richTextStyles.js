@@ -11,7 +11,11 @@ const list = { marginTop: 0, marginBottom: 4, paddingLeft: 22 };
 
 export const richTextStyles = (colors) => ({
   baseStyle: { color: colors.text, fontFamily: tokens.fonts.regular },
-  classesStyles: { post: sized("post"), article: sized("article") },
+  classesStyles: {
+    post: sized("post"),
+    article: sized("article"),
+    mention: { textDecorationLine: "none" },
+  },
   tagsStyles: {
     p: spaced,
     strong: bold,

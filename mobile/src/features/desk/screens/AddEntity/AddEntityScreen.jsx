@@ -1,4 +1,4 @@
-import { ENTITY_TYPES, schemas } from "@charcha/contract";
+import { ENTITY_TYPES, LIMITS, schemas } from "@charcha/contract";
 import { useController, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { useAddEntity } from "@features/entities";
@@ -11,7 +11,6 @@ import PhotoField from "@shared/components/PhotoField";
 import TextField from "@shared/components/TextField";
 import { useDraftForm } from "@shared/hooks/useDraftForm";
 import { capitalize } from "@shared/utils/format";
-import EditorsOnly from "../../components/EditorsOnly";
 
 const TYPE_OPTIONS = ENTITY_TYPES.map((value) => ({ value, title: capitalize(value) }));
 
@@ -37,7 +36,7 @@ function ReleaseDateField({ control }) {
   );
 }
 
-function EntityComposer({ navigation }) {
+export default function AddEntityScreen({ navigation }) {
   const addEntity = useAddEntity();
   const form = useDraftForm({
     draftKey: "entity",
@@ -54,7 +53,13 @@ function EntityComposer({ navigation }) {
     <Composer title="New page and forum" sendTitle="Add" form={form}>
       <FormScroll>
         <ChoiceField control={control} name="type" label="Kind" options={TYPE_OPTIONS} />
-        <TextField control={control} name="name" label="Name" autoCapitalize="words" />
+        <TextField
+          control={control}
+          name="name"
+          label="Name"
+          limit={LIMITS.entityName}
+          autoCapitalize="words"
+        />
         <TextField
           control={control}
           name="aliases"
@@ -70,13 +75,5 @@ function EntityComposer({ navigation }) {
         />
       </FormScroll>
     </Composer>
-  );
-}
-
-export default function AddEntityScreen({ navigation }) {
-  return (
-    <EditorsOnly>
-      <EntityComposer navigation={navigation} />
-    </EditorsOnly>
   );
 }

@@ -1,4 +1,4 @@
-import { schemas } from "@charcha/contract";
+import { LIMITS, schemas } from "@charcha/contract";
 import { useState } from "react";
 import { View } from "react-native";
 import { z } from "zod";
@@ -13,7 +13,6 @@ import TabStrip from "@shared/components/TabStrip";
 import TextField from "@shared/components/TextField";
 import { useDraftForm } from "@shared/hooks/useDraftForm";
 import { isBlankHtml } from "@shared/utils/isBlankHtml";
-import EditorsOnly from "../../components/EditorsOnly";
 import TagsField from "./components/TagsField";
 
 const TABS = [
@@ -28,7 +27,7 @@ const schema = schemas.articleInput
 
 const isBlank = ({ title, body, coverId }) => title.trim() === "" && isBlankHtml(body) && !coverId;
 
-function ArticleComposer({ navigation }) {
+export default function WriteArticleScreen({ navigation }) {
   const [tab, setTab] = useState("story");
   const publish = usePublishArticle();
 
@@ -56,6 +55,7 @@ function ArticleComposer({ navigation }) {
             label="Headline"
             hidesLabel
             placeholder="Headline"
+            limit={LIMITS.articleTitle}
           />
         </View>
         <RichTextField
@@ -64,6 +64,7 @@ function ArticleComposer({ navigation }) {
           label="Article"
           placeholder="Tell the story…"
           isArticle
+          limit={LIMITS.articleBody}
         />
       </Pane>
       <Pane isShown={tab === "details"}>
@@ -79,13 +80,5 @@ function ArticleComposer({ navigation }) {
         </FormScroll>
       </Pane>
     </Composer>
-  );
-}
-
-export default function WriteArticleScreen({ navigation }) {
-  return (
-    <EditorsOnly>
-      <ArticleComposer navigation={navigation} />
-    </EditorsOnly>
   );
 }

@@ -2,20 +2,32 @@ import { FORUM_TYPES } from "@charcha/contract";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useState } from "react";
 import { View } from "react-native";
+import { Bell } from "@features/notifications";
 import ChipRow from "@shared/components/ChipRow";
 import PagedList from "@shared/components/PagedList";
 import Screen from "@shared/components/Screen";
 import SearchBox from "@shared/components/SearchBox";
+import SectionTitle from "@shared/components/SectionTitle";
 import TabHeader from "@shared/components/TabHeader";
 import { useSettledValue } from "@shared/hooks/useSettledValue";
 import { capitalize } from "@shared/utils/format";
 import { useDirectoryQuery } from "../../services/useDirectoryQuery";
+import BusyNow from "./components/BusyNow";
+import FollowedForums from "./components/FollowedForums";
 import ForumRow from "./components/ForumRow";
 
 const CHIPS = [
   { value: undefined, title: "All" },
   ...FORUM_TYPES.map((value) => ({ value, title: `${capitalize(value)}s` })),
 ];
+
+const FRONT_SECTIONS = (
+  <>
+    <FollowedForums />
+    <BusyNow />
+    <SectionTitle title="All forums" />
+  </>
+);
 
 const renderForum = ({ item }) => <ForumRow forum={item} />;
 
@@ -34,7 +46,7 @@ export default function DirectoryScreen() {
 
   return (
     <Screen isTab>
-      <TabHeader title="Forums" />
+      <TabHeader title="Forums" actions={<Bell />} />
       <View className="px-4 pb-1.5">
         <SearchBox label="Search forums" value={text} onChange={setText} />
       </View>
@@ -43,6 +55,7 @@ export default function DirectoryScreen() {
         key={`${type}:${q}`}
         query={query}
         renderItem={renderForum}
+        header={q || type ? null : FRONT_SECTIONS}
         empty={{ icon: MessagesSquare, ...empty }}
       />
     </Screen>

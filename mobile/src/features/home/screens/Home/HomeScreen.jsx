@@ -3,6 +3,7 @@ import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
 import { ArticleCard } from "@features/news";
 import { TopicCard } from "@features/topics";
+import { Bell } from "@features/notifications";
 import ChipRow from "@shared/components/ChipRow";
 import PagedList from "@shared/components/PagedList";
 import Screen from "@shared/components/Screen";
@@ -58,7 +59,7 @@ export default function HomeScreen() {
 
   return (
     <Screen isTab hasWash>
-      <TabHeader>
+      <TabHeader actions={<Bell />}>
         <Wordmark height={18} />
       </TabHeader>
       <ChipRow label="Show" options={FILTERS} value={filter} onChange={setFilter} />

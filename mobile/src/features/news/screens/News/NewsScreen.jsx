@@ -1,6 +1,7 @@
 import Newspaper from "lucide-react-native/icons/newspaper";
 import SquarePen from "lucide-react-native/icons/square-pen";
 import { useState } from "react";
+import { Bell } from "@features/notifications";
 import ChipRow from "@shared/components/ChipRow";
 import IconButton from "@shared/components/IconButton";
 import PagedList from "@shared/components/PagedList";
@@ -31,13 +32,16 @@ export default function NewsScreen() {
       <TabHeader
         title="News"
         actions={
-          isEditor && (
-            <IconButton
-              icon={SquarePen}
-              label="Write an article"
-              onPress={() => openScreen("WriteArticle")}
-            />
-          )
+          <>
+            {isEditor && (
+              <IconButton
+                icon={SquarePen}
+                label="Write an article"
+                onPress={() => openScreen("WriteArticle")}
+              />
+            )}
+            <Bell />
+          </>
         }
       />
       <ChipRow label="Category" options={CHIPS} value={category} onChange={setCategory} />

@@ -1,14 +1,15 @@
-import { schemas } from "@charcha/contract";
+import { LIMITS, schemas } from "@charcha/contract";
 import { useState } from "react";
 import { View } from "react-native";
 import Composer from "@shared/components/Composer";
-import RichTextField from "@shared/components/editor/RichTextField";
 import Pane from "@shared/components/Pane";
+import SwitchField from "@shared/components/SwitchField";
 import TabStrip from "@shared/components/TabStrip";
 import TextField from "@shared/components/TextField";
 import { useDraftForm } from "@shared/hooks/useDraftForm";
 import { isBlankHtml } from "@shared/utils/isBlankHtml";
-import { useTopicWrites } from "../../services/useTopicWrites";
+import PostBodyField from "../../components/PostBodyField";
+import { startTopic } from "../../services/topicWrites";
 import PollFields from "./components/PollFields";
 
 const TABS = [
@@ -21,13 +22,12 @@ const isBlank = ({ title, body, poll }) => title.trim() === "" && isBlankHtml(bo
 export default function NewTopicScreen({ navigation, route }) {
   const { forumId } = route.params;
   const [tab, setTab] = useState("post");
-  const { startTopic } = useTopicWrites();
 
   const form = useDraftForm({
     draftKey: `topic:${forumId}`,
     purpose: "start a topic",
     schema: schemas.topicInput,
-    blank: { title: "", body: "", poll: null },
+    blank: { title: "", body: "", spoiler: false, poll: null },
     isBlank,
     send: (input, sendKey) => startTopic(forumId, input, sendKey),
     onSent: (topic) => navigation.replace("Topic", { id: topic.id }),
@@ -45,12 +45,13 @@ export default function NewTopicScreen({ navigation, route }) {
             label="Title"
             hidesLabel
             placeholder="Title"
+            limit={LIMITS.topicTitle}
             autoFocus
           />
+          <SwitchField control={form.control} name="spoiler" title="This topic has spoilers" />
         </View>
-        <RichTextField
+        <PostBodyField
           control={form.control}
-          name="body"
           label="Your post"
           placeholder="What's on your mind?"
         />

@@ -1,10 +1,10 @@
 import { schemas } from "@charcha/contract";
 import Composer from "@shared/components/Composer";
-import RichTextField from "@shared/components/editor/RichTextField";
 import { useDraftForm } from "@shared/hooks/useDraftForm";
 import { isBlankHtml } from "@shared/utils/isBlankHtml";
+import PostBodyField from "../../components/PostBodyField";
+import { reply } from "../../services/topicWrites";
 import { useTopicQuery } from "../../services/useTopicQuery";
-import { useTopicWrites } from "../../services/useTopicWrites";
 import { replyDraftKey } from "../../utils/replies";
 import QuoteField from "./components/QuoteField";
 
@@ -17,7 +17,6 @@ const greetingFor = (username) =>
 export default function ReplyScreen({ navigation, route }) {
   const { topicId, quote, to } = route.params;
   const topic = useTopicQuery(topicId).data;
-  const { reply } = useTopicWrites();
 
   const form = useDraftForm({
     draftKey: replyDraftKey(topicId),
@@ -33,9 +32,9 @@ export default function ReplyScreen({ navigation, route }) {
   return (
     <Composer title={topic?.title ?? "Reply"} sendTitle="Send" form={form}>
       <QuoteField control={form.control} topicId={topicId} />
-      <RichTextField
+      <PostBodyField
         control={form.control}
-        name="body"
+        topicId={topicId}
         label="Your reply"
         placeholder="Write a reply…"
         autoFocus

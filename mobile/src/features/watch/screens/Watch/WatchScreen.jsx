@@ -1,4 +1,5 @@
 import CirclePlay from "lucide-react-native/icons/circle-play";
+import { Bell } from "@features/notifications";
 import Notice from "@shared/components/Notice";
 import Screen from "@shared/components/Screen";
 import TabHeader from "@shared/components/TabHeader";
@@ -7,7 +8,7 @@ import { openTab } from "@shared/libs/navigation";
 export default function WatchScreen() {
   return (
     <Screen isTab>
-      <TabHeader title="Watch" />
+      <TabHeader title="Watch" actions={<Bell />} />
       <Notice
         icon={CirclePlay}
         title="Nothing to watch yet"

@@ -3,10 +3,12 @@ import { FollowButton } from "@features/follows";
 import Avatar from "@shared/components/Avatar";
 import Tappable from "@shared/components/Tappable";
 import Typography from "@shared/components/Typography";
+import UnreadPill from "@shared/components/UnreadPill";
 import { openCard } from "@shared/libs/navigation";
 import { useForumDetails } from "../../../hooks/useForumDetails";
 
-export default function ForumRow({ forum }) {
+/** `isFollowedList` shows new activity where the directory has Follow. */
+export default function ForumRow({ forum, isFollowedList }) {
   const details = useForumDetails(forum);
   return (
     <View className="flex-row items-center gap-2 pr-4">
@@ -29,8 +31,9 @@ export default function ForumRow({ forum }) {
             {details}
           </Typography>
         </View>
+        {isFollowedList && <UnreadPill count={forum.unreadCount} />}
       </Tappable>
-      <FollowButton item={forum} isCompact />
+      {!isFollowedList && <FollowButton item={forum} isCompact />}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { View } from "react-native";
 import { FollowButton } from "@features/follows";
 import Button from "@shared/components/Button";
 import ProfileHead from "@shared/components/ProfileHead";
@@ -11,23 +10,16 @@ export default function ForumHead({ forum }) {
   const { name, imageUrl, forumType, entityPath } = forum;
 
   return (
-    <View className="border-b border-line">
-      <ProfileHead
-        name={name}
-        imageUrl={imageUrl}
-        isSquare={forumType !== "actor"}
-        details={details}
-      >
-        <FollowButton item={forum} />
-        {entityPath && (
-          <Button
-            kind="secondary"
-            title={`${capitalize(forumType)} page`}
-            onPress={() => openPath(entityPath)}
-            className="flex-1"
-          />
-        )}
-      </ProfileHead>
-    </View>
+    <ProfileHead name={name} imageUrl={imageUrl} isSquare={forumType !== "actor"} details={details}>
+      <FollowButton item={forum} />
+      {entityPath && (
+        <Button
+          kind="secondary"
+          title={`${capitalize(forumType)} page`}
+          onPress={() => openPath(entityPath)}
+          className="flex-1"
+        />
+      )}
+    </ProfileHead>
   );
 }

@@ -56,6 +56,7 @@ export default function PollFields({ form: { control, setValue, formState } }) {
           control={control}
           name={`poll.options.${place}`}
           label={`Option ${place + 1}`}
+          limit={LIMITS.pollLabel}
           after={
             options.length > LIMITS.pollOptions.min && (
               <IconButton

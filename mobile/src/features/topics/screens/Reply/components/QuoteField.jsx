@@ -6,15 +6,14 @@ import ErrorText from "@shared/components/ErrorText";
 import IconButton from "@shared/components/IconButton";
 import RichText from "@shared/components/richText/RichText";
 import Typography from "@shared/components/Typography";
-import { useThreadQuery } from "../../../services/useThreadQuery";
+import { usePostQuery } from "../../../services/usePostQuery";
 
 /** The post that the reply quotes, if there is one. */
 export default function QuoteField({ control, topicId }) {
   const { field, fieldState } = useController({ control, name: "quotePostId" });
-  const thread = useThreadQuery(topicId, { post: field.value }, { enabled: Boolean(field.value) });
+  const post = usePostQuery(topicId, field.value).data;
   if (!field.value) return null;
 
-  const post = thread.data?.posts.find(({ id }) => id === field.value);
   const heading = post?.hidden
     ? MESSAGES.postRemoved
     : `Quoting ${post?.author.displayName ?? "a post"}`;

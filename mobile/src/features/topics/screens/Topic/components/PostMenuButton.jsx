@@ -1,20 +1,57 @@
 import { paths } from "@charcha/contract";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Share2 from "lucide-react-native/icons/share-2";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import { hidingAction, reviewAction } from "@features/moderation";
+import { blockAction, reportAction, useIsBlocked } from "@features/safety";
 import IconButton from "@shared/components/IconButton";
-import { shareCard } from "@shared/libs/share";
-import { openMenu } from "@shared/store/overlayStore";
-import { useModeration } from "../../../hooks/useModeration";
+import { openScreen } from "@shared/libs/navigation";
+import { gateWrite } from "@shared/libs/writeGate";
+import { ask, openMenu } from "@shared/store/overlayStore";
+import { useViewer } from "@shared/store/sessionStore";
+import { deletePost } from "../../../services/topicWrites";
+import { linkActions } from "../../../utils/linkActions";
+
+const DELETE_QUESTION = {
+  title: "Delete this post?",
+  message: "This can't be undone.",
+  confirmLabel: "Delete",
+};
+
+const ownActions = (post, topic) => [
+  !topic.locked && {
+    label: "Edit post",
+    icon: Pencil,
+    onPress: () =>
+      gateWrite("edit your post", () =>
+        openScreen("EditPost", { topicId: topic.id, postId: post.id }),
+      ),
+  },
+  {
+    label: "Delete post",
+    icon: Trash,
+    isDestructive: true,
+    onPress: () =>
+      gateWrite("delete your post", async () => (await ask(DELETE_QUESTION)) && deletePost(post)),
+  },
+];
 
 export default function PostMenuButton({ post, topic }) {
-  const { isModerator, postActions } = useModeration();
+  const viewer = useViewer();
+  const isBlocked = useIsBlocked(post.authorId);
+  const isModerator = viewer?.role === "moderator";
   if (post.hidden && !isModerator) return null;
 
-  const share = () => shareCard({ title: topic.title, targetPath: paths.post(topic.id, post.id) });
+  const readerActions = () => [
+    ...linkActions("post", { title: topic.title, targetPath: paths.post(topic.id, post.id) }),
+    ...(post.authorId === viewer?.id
+      ? ownActions(post, topic)
+      : [reportAction(post), post.author.username && blockAction(post.author, isBlocked)]),
+  ];
   const open = () =>
     openMenu(`Post #${post.position}`, [
-      !post.hidden && { label: "Share post", icon: Share2, onPress: share },
-      ...postActions(post),
+      ...(post.hidden ? [] : readerActions()),
+      ...(isModerator ? [reviewAction(post, post.id), hidingAction(post)] : []),
     ]);
 
   return (

@@ -1,4 +1,4 @@
-import { MESSAGES, suspensionMessage } from "@charcha/contract";
+import { describeWait, MESSAGES, suspensionMessage } from "@charcha/contract";
 import { View } from "react-native";
 import OfflineWriteNote from "@shared/components/OfflineWriteNote";
 import Tappable from "@shared/components/Tappable";
@@ -25,6 +25,12 @@ export default function ReplyBar({ topic }) {
       ) : (
         <>
           <OfflineWriteNote />
+          {topic.slowSeconds > 0 && (
+            <Typography
+              variant="label"
+              tone="muted"
+            >{`Slow mode: one post every ${describeWait(topic.slowSeconds)}.`}</Typography>
+          )}
           <Tappable
             disabled={!isOnline}
             onPress={() => startReply(topic.id)}

@@ -1,11 +1,12 @@
 import { paths } from "@charcha/contract";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { View } from "react-native";
+import { z } from "zod";
 import Chip from "@shared/components/Chip";
 import Tag from "@shared/components/Tag";
 import Tappable from "@shared/components/Tappable";
 import { openPath } from "@shared/libs/navigation";
-import { openMenu } from "@shared/store/overlayStore";
+import { ask, openMenu } from "@shared/store/overlayStore";
 
 const NEARBY_PAGES = 3;
 
@@ -19,15 +20,28 @@ function pagesToOffer(page, pageCount) {
 }
 
 export default function ThreadBar({ topic, page, pageCount, onJump }) {
-  const choosePage = () =>
-    openMenu(
-      "Go to page",
-      pagesToOffer(page, pageCount).map((number) => ({
+  async function askForPage() {
+    const hint = `Enter a page from 1 to ${pageCount}.`;
+    const rule = z.coerce.number(hint).int(hint).min(1, hint).max(pageCount, hint);
+    const chosen = await ask({
+      title: "Go to page",
+      confirmLabel: "Go",
+      field: { label: "Page", inputMode: "numeric", rule },
+    });
+    if (chosen) onJump({ page: chosen });
+  }
+
+  function choosePage() {
+    const pages = pagesToOffer(page, pageCount);
+    openMenu("Go to page", [
+      ...pages.map((number) => ({
         label: number === pageCount ? `Page ${number}, the latest` : `Page ${number}`,
         isSelected: number === page,
         onPress: () => onJump({ page: number }),
       })),
-    );
+      pages.length < pageCount && { label: "Another page…", onPress: askForPage },
+    ]);
+  }
 
   return (
     <View className="-mt-1 flex-row items-center justify-between gap-3 border-b-4 border-raised px-4 pb-1">

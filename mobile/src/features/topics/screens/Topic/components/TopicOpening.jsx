@@ -8,6 +8,11 @@ export default function TopicOpening({ topic, children }) {
       <Typography variant="title" className="px-4 pt-4">
         {topic.title}
       </Typography>
+      {topic.spoiler && (
+        <Typography variant="label" weight="medium" tone="accent" className="px-4 pt-1">
+          This topic has spoilers
+        </Typography>
+      )}
       {children}
       {topic.poll && <Poll topic={topic} />}
     </>

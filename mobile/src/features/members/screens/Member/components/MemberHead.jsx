@@ -1,0 +1,32 @@
+import { FollowButton, useFollow } from "@features/follows";
+import { blockAction } from "@features/safety";
+import Button from "@shared/components/Button";
+import ProfileHead from "@shared/components/ProfileHead";
+import { capitalize, countOf, dotted, formatDate } from "@shared/utils/format";
+
+export default function MemberHead({ member, isMe, isBlocked }) {
+  const { followerCount } = useFollow(member);
+  const { displayName, username, avatarUrl, role, createdAt } = member;
+  const details = dotted(
+    displayName !== username && `@${username}`,
+    role !== "member" && capitalize(role),
+    `Joined ${formatDate(createdAt)}`,
+    countOf(followerCount, "follower"),
+  );
+  const button = isBlocked ? (
+    <Button
+      kind="secondary"
+      title="Unblock"
+      onPress={blockAction(member, true).onPress}
+      className="flex-1"
+    />
+  ) : (
+    <FollowButton item={member} />
+  );
+
+  return (
+    <ProfileHead name={displayName} imageUrl={avatarUrl} details={details}>
+      {!isMe && button}
+    </ProfileHead>
+  );
+}

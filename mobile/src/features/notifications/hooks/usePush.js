@@ -1,0 +1,62 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { onLiveEvent } from "@shared/libs/live";
+import { navigator, openPath } from "@shared/libs/navigation";
+import { useIsOnline } from "@shared/store/connectionStore";
+import { useSessionStore } from "@shared/store/sessionStore";
+import { pushGateway } from "../libs/pushGateway";
+import { markRead, refreshNotifications } from "../services/notificationCache";
+import { sendDevice } from "../services/notificationRequests";
+
+let isRelayed = false;
+
+async function registerDevice(mayAsk) {
+  const device = await pushGateway.register({ mayAsk });
+  isRelayed = Boolean(device) && (await sendDevice(device)).relayed;
+}
+
+/** Asks for permission, once, at a moment when the member has something to be told about. */
+export const offerNotifications = () => registerDevice(true).catch(() => {});
+
+function isReading(targetPath) {
+  const route = navigator.getCurrentRoute();
+  return route?.name === "Topic" && targetPath.startsWith(`/topic/${route.params.id}?`);
+}
+
+function present({ id, kind, title, targetPath }) {
+  const isInFront = AppState.currentState === "active";
+  if (isInFront ? kind === "reply" && isReading(targetPath) : isRelayed) return;
+  pushGateway.show({ id, kind, title, targetPath });
+}
+
+function hear({ type, notification }) {
+  if (["connected", "notification.new", "notification.read"].includes(type)) refreshNotifications();
+  if (notification) present(notification);
+}
+
+function open({ id, targetPath }) {
+  if (id) markRead(id);
+  if (targetPath?.startsWith("/")) openPath(targetPath);
+}
+
+/** Joins the socket and the PushGateway to the app. A tap waits until navigation `isReady`. */
+export function usePush(isReady) {
+  const token = useSessionStore((session) => session.token);
+  const isOnline = useIsOnline();
+
+  useEffect(() => onLiveEvent(hear), []);
+  useEffect(() => pushGateway.onReceive(refreshNotifications), []);
+  useEffect(() => (isReady ? pushGateway.onOpen(open) : undefined), [isReady]);
+
+  useEffect(() => {
+    if (token && isOnline) registerDevice(false).catch(() => {});
+  }, [token, isOnline]);
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe(
+        (session, previous) => previous.token && !session.token && pushGateway.forget(),
+      ),
+    [],
+  );
+}

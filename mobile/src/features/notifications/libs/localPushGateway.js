@@ -1,0 +1,33 @@
+/**
+ * A PushGateway that needs no platform. A payload is `{ kind, title, targetPath }`.
+ *
+ *   register({ mayAsk })   resolves to `{ platform, deviceToken }`, or null where there is no token
+ *   show(payload)          presents a payload that came by socket
+ *   onReceive(listener)    hears a payload that was pushed while the app is open
+ *   onOpen(listener)       hears a payload that was tapped, also the one that started the app
+ *   forget()               removes what was shown, when the member signs out
+ *
+ * `present(payload, open)` draws one. `emit` and `open` stand in for a push and for a tap on it.
+ */
+export function createLocalPushGateway(present) {
+  const listeners = { receive: new Set(), open: new Set() };
+  const tell = (event) => (payload) => listeners[event].forEach((listener) => listener(payload));
+  const listen = (event) => (listener) => {
+    listeners[event].add(listener);
+    return () => listeners[event].delete(listener);
+  };
+  const show = (payload) => present(payload, () => tell("open")(payload));
+
+  return {
+    register: async () => null,
+    show,
+    onReceive: listen("receive"),
+    onOpen: listen("open"),
+    forget: async () => {},
+    emit(payload) {
+      tell("receive")(payload);
+      show(payload);
+    },
+    open: tell("open"),
+  };
+}

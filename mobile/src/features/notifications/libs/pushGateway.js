@@ -1,0 +1,77 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+const CHANNEL_ID = "conversations";
+
+const isPushed = ({ request }) => request.trigger?.type === "push";
+
+// A relay's own keys arrive as data on Android, and beside `aps` on iOS.
+const payloadOf = ({ request: { content, trigger } }) => ({ ...trigger?.payload, ...content.data });
+
+// While the app is open its socket has already shown whatever the relay pushes.
+Notifications.setNotificationHandler({
+  handleNotification: async (notification) => ({
+    shouldShowBanner: !isPushed(notification),
+    shouldShowList: !isPushed(notification),
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+async function hasPermission(mayAsk) {
+  // Android 13 asks the member only once a channel exists.
+  if (Platform.OS === "android") {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: "Replies and mentions",
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  const { granted, status } = await Notifications.getPermissionsAsync();
+  if (granted || !mayAsk || status !== "undetermined") return granted;
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+/** The phone's PushGateway. localPushGateway.js describes the interface. */
+export const pushGateway = {
+  async register({ mayAsk }) {
+    if (!(await hasPermission(mayAsk))) return null;
+    // A build without push credentials has no token, and still shows local notifications.
+    const token = await Notifications.getDevicePushTokenAsync().catch(() => null);
+    return token && { platform: token.type, deviceToken: token.data };
+  },
+
+  async show(payload) {
+    if (!(await hasPermission(false))) return;
+    await Notifications.scheduleNotificationAsync({
+      content: { title: payload.title, data: payload },
+      trigger: Platform.OS === "android" ? { channelId: CHANNEL_ID } : null,
+    });
+  },
+
+  onReceive(listener) {
+    const subscription = Notifications.addNotificationReceivedListener(
+      (notification) => isPushed(notification) && listener(payloadOf(notification)),
+    );
+    return () => subscription.remove();
+  },
+
+  onOpen(listener) {
+    let openedId = null;
+    function open(response) {
+      if (!response || response.notification.request.identifier === openedId) return;
+      openedId = response.notification.request.identifier;
+      Notifications.clearLastNotificationResponse();
+      listener(payloadOf(response.notification));
+    }
+    open(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+
+  // Giving up the token also stops pushes after a sign-out that the server never heard of.
+  forget: () =>
+    Promise.allSettled([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]),
+};

@@ -1,0 +1,3 @@
+export const safetyKeys = {
+  blocks: ["safety", "blocks"],
+};

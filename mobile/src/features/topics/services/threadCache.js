@@ -1,0 +1,36 @@
+import { POSTS_PER_PAGE } from "@charcha/contract";
+import { queryOptions } from "@tanstack/react-query";
+import { queryClient } from "@shared/libs/queryClient";
+import { topicKeys } from "./topicKeys";
+import { fetchPosts } from "./topicRequests";
+
+export const isFull = (page) => page?.items.length === POSTS_PER_PAGE;
+
+// Each page is a query of its own, so that a new reply costs one request however far the member has read.
+export const pageQuery = (topicId, page) =>
+  queryOptions({
+    queryKey: topicKeys.page(topicId, page),
+    queryFn: ({ signal }) => fetchPosts(topicId, { page }, signal),
+    staleTime: ({ state }) => (isFull(state.data) ? 30_000 : 3000),
+  });
+
+/** The pages of a thread that are on the device, the most recently fetched first. */
+export const cachedPages = (topicId) =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: topicKeys.pages(topicId), predicate: ({ state }) => Boolean(state.data) })
+    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .map(({ state }) => state.data);
+
+export const findCachedPost = (topicId, postId) =>
+  cachedPages(topicId)
+    .flatMap(({ items }) => items)
+    .find(({ id }) => id === postId);
+
+/** Fetches whichever page the server finds for `place`, and keeps it as that page. */
+export async function fetchPageAt(topicId, place, signal) {
+  const answer = await fetchPosts(topicId, place, signal);
+  const { items, page, pageCount } = answer;
+  queryClient.setQueryData(topicKeys.page(topicId, page), { items, page, pageCount });
+  return answer;
+}

@@ -1,0 +1,69 @@
+import { FED_BY_FOLLOWS } from "@features/follows";
+import { offerNotifications } from "@features/notifications";
+import { queryClient } from "@shared/libs/queryClient";
+import { showError, showToast } from "@shared/libs/toast";
+import { topicKeys } from "./topicKeys";
+import {
+  sendForumRead,
+  sendPostChanges,
+  sendPostDeletion,
+  sendReply,
+  sendTopic,
+  sendTopicChanges,
+  sendWatchLevel,
+} from "./topicRequests";
+
+/** Lists that lie beneath an open topic can wait: they fetch again when the member comes back to them. */
+export function refreshLists({ isUrgent } = {}) {
+  for (const queryKey of [topicKeys.lists, FED_BY_FOLLOWS]) {
+    queryClient.invalidateQueries({ queryKey, refetchType: isUrgent ? "active" : "none" });
+  }
+}
+
+function refreshTopic(topicId) {
+  queryClient.invalidateQueries({ queryKey: topicKeys.everythingOf(topicId) });
+  refreshLists();
+}
+
+export async function startTopic(forumId, input, sendKey) {
+  const topic = await sendTopic(forumId, input, sendKey);
+  queryClient.setQueryData(topicKeys.topic(topic.id), topic);
+  refreshLists();
+  offerNotifications();
+  return topic;
+}
+
+export async function reply(topicId, input, sendKey) {
+  // A refusal may mean that the topic has been locked, so it is refreshed either way.
+  const post = await sendReply(topicId, input, sendKey).finally(() => refreshTopic(topicId));
+  offerNotifications();
+  return post;
+}
+
+export const editPost = ({ id, topicId }, changes) =>
+  sendPostChanges(id, changes).then(() => refreshTopic(topicId));
+
+export const deletePost = ({ id, topicId }) =>
+  sendPostDeletion(id).then(() => refreshTopic(topicId), showError);
+
+export const changeTopic = (id, changes) =>
+  sendTopicChanges(id, changes).then(() => refreshTopic(id), showError);
+
+const WATCH_NOTES = {
+  watching: "You'll hear of every reply.",
+  normal: "You'll hear when someone answers or mentions you.",
+  muted: "You'll hear nothing from this topic.",
+};
+
+export const setWatchLevel = (id, watchLevel) =>
+  sendWatchLevel(id, watchLevel).then(() => {
+    queryClient.setQueryData(topicKeys.topic(id), (topic) => topic && { ...topic, watchLevel });
+    showToast(WATCH_NOTES[watchLevel]);
+    if (watchLevel === "watching") offerNotifications();
+  }, showError);
+
+export const markForumRead = (forumId) =>
+  sendForumRead(forumId).then(() => {
+    refreshLists({ isUrgent: true });
+    showToast("Marked all topics read");
+  }, showError);

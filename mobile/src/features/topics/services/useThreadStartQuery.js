@@ -1,0 +1,53 @@
+import { pageOfPosition } from "@charcha/contract";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { selectIsOnline, useConnectionStore } from "@shared/store/connectionStore";
+import { useSessionStore } from "@shared/store/sessionStore";
+import { cachedPages, fetchPageAt, findCachedPost } from "./threadCache";
+import { topicKeys } from "./topicKeys";
+
+/** The start, where the device can tell without asking. */
+function knownStart(topicId, { post, page }) {
+  if (post) {
+    const cached = findCachedPost(topicId, post);
+    return cached && { page: pageOfPosition(cached.position), postId: post };
+  }
+  if (page) return { page: Math.max(1, Number.parseInt(page, 10) || 1) };
+  if (!selectIsOnline(useConnectionStore.getState()))
+    return { page: cachedPages(topicId)[0]?.page ?? 1 };
+  return useSessionStore.getState().user ? undefined : { page: 1 };
+}
+
+async function fetchStart(topicId, place, signal) {
+  const { post } = place;
+  try {
+    const { page, resumePostId } = await fetchPageAt(
+      topicId,
+      post ? { post } : { resume: true },
+      signal,
+    );
+    return { page, postId: post ?? resumePostId };
+  } catch (error) {
+    const start = knownStart(topicId, place);
+    if (!start) throw error;
+    return start;
+  }
+}
+
+/**
+ * Where a thread opens, as `{ page, postId, key }`: at `place.post`, at `place.page`, or else at the first
+ * unread post. It is worked out once for each `visit`, so that nothing later can move the reader.
+ */
+export function useThreadStartQuery(topicId, place, visit) {
+  const queryKey = topicKeys.start(topicId, place, visit);
+  const keyed = (start) => start && { ...start, key: JSON.stringify(queryKey) };
+  return useQuery({
+    queryKey,
+    queryFn: async ({ signal }) =>
+      keyed(knownStart(topicId, place) ?? (await fetchStart(topicId, place, signal))),
+    initialData: () => keyed(knownStart(topicId, place)),
+    placeholderData: keepPreviousData,
+    staleTime: "static",
+    gcTime: 0,
+    meta: { isNeverKept: true },
+  });
+}
