@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
 import { MINUTE } from "./clock.js";
 
-const MAX_CHARACTERS = 24_000_000;
+const MAX_CHARACTERS = 16_000_000;
 const ENTRY_OVERHEAD = 500;
 
 /**

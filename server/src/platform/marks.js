@@ -16,7 +16,7 @@ export const pairMarksWithTypes = (marks, itemTypes) =>
   );
 
 /** Copies of public `items` with all the viewer's marks, read in one query. */
-export async function withMarks(site, viewer, items) {
+async function withMarks(site, viewer, items) {
   if (!viewer) return items;
 
   const selects = site.markSlots.flatMap(({ mark, itemType }, slot) => {
@@ -42,7 +42,5 @@ export async function withMarks(site, viewer, items) {
 
 export const markItem = async (site, viewer, item) => (await withMarks(site, viewer, [item]))[0];
 
-export const markList = async (site, viewer, list) => ({
-  ...list,
-  items: await withMarks(site, viewer, list.items),
-});
+export const markList = async (site, viewer, list) =>
+  viewer ? { ...list, items: await withMarks(site, viewer, list.items) } : list;

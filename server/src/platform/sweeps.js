@@ -2,7 +2,7 @@ import { Cron } from "croner";
 import { forgetExpiredKeys } from "./createOnce.js";
 import { forgetEndedLimits } from "./rateLimits.js";
 
-export const EVERY_MINUTE = "* * * * *";
+const EVERY_MINUTE = "* * * * *";
 export const EVERY_HOUR = "17 * * * *";
 
 const PLATFORM_SWEEPS = [

@@ -4,7 +4,7 @@ const MAX_WORD_LENGTH = 60;
 const MAX_QUERY_WORDS = 12;
 
 /** The words of a name or a query, without case or Latin accents. Hindi keeps its vowel signs. */
-export function wordsOf(text) {
+function wordsOf(text) {
   const folded = text
     .normalize("NFKD")
     .replace(/[\u0300-\u036F'’]/g, "")

@@ -13,7 +13,16 @@ const BUSIEST_FIRST = { heat: KEY.score, "topics.id": KEY.id };
 const NEWEST_FIRST = { "topics.id": KEY.id };
 
 async function readCards(site, page, condition) {
-  const { rows, nextCursor } = await page.read(selectTopicCards(site).where(condition));
+  // The page is chosen before anything is joined to it, or a whole forum might be joined and sorted.
+  const ids = page.narrow(
+    site.db
+      .selectFrom("topics")
+      .select("topics.id")
+      .where(sql`not hidden and ${condition}`),
+  );
+  const { rows, nextCursor } = await page.read(
+    selectTopicCards(site).where(sql`topics.id = any(array(${ids}))`),
+  );
   return { items: rows.map(toTopicCard), nextCursor };
 }
 
@@ -31,15 +40,16 @@ export async function listTopics(site, viewer, forumId, { sort, cursor }) {
   const list = await (sort === "unread" && viewer
     ? read(sql`${unreadPosts(viewer)} > 0`)
     : site.cached({ key: `${tag}:${sort}:${cursor}`, tags: [tag, MEMBERS_TAG] }, read));
-  return { ...list, items: withoutBlocked(viewer, list.items) };
+  return viewer ? { ...list, items: withoutBlocked(viewer, list.items) } : list;
 }
 
 export const listBusiest = (site) =>
   site.cached({ key: BUSIEST_TAG, tags: [BUSIEST_TAG, MEMBERS_TAG] }, async () => {
+    const hasOpening = sql`not exists (select from posts where topic_id = topics.id and position = 1 and hidden)`;
     const { items } = await readCards(
       site,
       pageBy(BUSIEST_FIRST),
-      sql`not locked and posts.id is not null`,
+      sql`not locked and ${hasOpening}`,
     );
     return items;
   });

@@ -1,5 +1,6 @@
 import { schemas } from "#contract";
 import { ACCESS } from "./access.js";
+import { sendAnswer } from "./sendAnswer.js";
 
 export const bearerToken = (request) =>
   /^Bearer (.+)$/i.exec(request.headers.authorization ?? "")?.[1];
@@ -50,6 +51,7 @@ export function addRoute(app, { site, identify }, declaration) {
     async handler(request, reply) {
       reply.code(status).header("cache-control", "private, no-cache");
       const result = await handle(site, request, reply);
+      if (answer) return sendAnswer(request, reply, result);
       return status === 204 ? reply.send() : result;
     },
   });

@@ -1,7 +1,5 @@
 import { createRequire } from "node:module";
-import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import etag from "@fastify/etag";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import fastifyStatic from "@fastify/static";
@@ -92,8 +90,6 @@ export async function buildServer(
   await app.register(websocket, { options: { maxPayload: 1024, closeTimeout: 2000 } });
   await app.register(helmet, SECURITY_HEADERS);
   await app.register(cors, CROSS_ORIGIN);
-  await app.register(etag, { weak: true });
-  await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
   await app.register(multipart);
   await app.register(fastifyStatic, { serve: false, cacheControl: false });
   await app.register(swagger, { openapi: OPENAPI, transform: jsonSchemaTransform });

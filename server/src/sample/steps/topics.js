@@ -1,5 +1,5 @@
 import { schemas } from "#contract";
-import { moderate } from "#features/moderation";
+import { flagTopic, hide } from "#features/moderation";
 import { addPost, castVote, loadTopic, setLiked, startTopic } from "#features/topics";
 import { MINUTE } from "#platform/clock.js";
 import { SIGN_INS } from "../content/members.js";
@@ -18,8 +18,7 @@ const crowdFor = ({ members }, seed, author) =>
     ),
   );
 
-const applyModeration = (tx, { members }, action) =>
-  moderate(tx, members.get(SIGN_INS.moderator), { ...action, isOn: true });
+const moderatorOf = ({ members }) => members.get(SIGN_INS.moderator);
 
 async function settlePost(tx, world, thread, { id, author, likes = 0 }) {
   thread.latestPostBy.set(author.username, id);
@@ -73,8 +72,7 @@ async function reply(tx, world, thread, entry) {
   });
   const id = await addPost(tx, author, thread.id, input);
   await settlePost(tx, world, thread, { id, author, likes });
-  if (entry.hiddenFor)
-    await applyModeration(tx, world, { state: "hidden", id, reason: entry.hiddenFor });
+  if (entry.hiddenFor) await hide(tx, moderatorOf(world), { type: "post", id }, entry.hiddenFor);
 }
 
 function stepsOf(world, topic) {
@@ -94,7 +92,7 @@ function stepsOf(world, topic) {
   if (state)
     steps.push({
       minutesAgo: end,
-      run: (tx) => applyModeration(tx, world, { state, id: thread.id }),
+      run: (tx) => flagTopic(tx, moderatorOf(world), thread.id, state, true),
     });
   return steps;
 }
