@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, describe, it } from "node:test";
 import { CATEGORY_NAMES } from "#contract";
-import { clientOf } from "#testing/community.js";
+import { clientOf, readToEnd } from "#testing/community.js";
 import { startTestSite } from "#testing/testSite.js";
 import { TOPICS } from "./content/topics/index.js";
 import { loadSample } from "./index.js";
@@ -55,8 +55,35 @@ describe("the sample community", () => {
     assert.ok(topics.some(({ locked }) => locked));
   });
 
+  it("leaves the member part of the way through, with a reply and a mention waiting", async () => {
+    const { token, user } = await signIn("member");
+    const member = clientOf(running.app, token);
+    const { items: cards } = await readToEnd(member, "/feed?filter=forums");
+    const long = cards.find(({ postCount }) => postCount > 100);
+    assert.ok(long.unreadCount > 10 && long.unreadCount < 100);
+    assert.ok(cards.some(({ unreadCount }) => unreadCount === 0));
+    assert.ok(cards.some(({ authorId }) => authorId === user.id));
+
+    const unread = (await member.get("/notifications")).body.items.filter(({ read }) => !read);
+    assert.deepEqual(new Set(unread.map(({ kind }) => kind)), new Set(["reply", "mention"]));
+    assert.ok(unread.length < 10);
+  });
+
+  it("has a spoiler topic, an edited post, and reports for the moderator", async () => {
+    assert.ok((await rowsOf(running.site, "topics")).some(({ spoiler }) => spoiler));
+    assert.ok((await rowsOf(running.site, "posts")).some(({ editedAt }) => editedAt));
+    const moderator = clientOf(running.app, (await signIn("moderator")).token);
+    const { items } = (await moderator.get("/reports")).body;
+    assert.deepEqual(
+      items.map(({ reportCount }) => reportCount),
+      [2, 1],
+    );
+  });
+
   it("keeps every quote and vote in the content files", async () => {
-    const quotes = TOPICS.flatMap(({ replies }) => replies).filter((line) => /^\w+ > /.test(line));
+    const quotes = TOPICS.flatMap(({ replies }) => replies).filter((entry) =>
+      /^\w+ > /.test(entry.line ?? entry),
+    );
     const posts = await rowsOf(running.site, "posts");
     assert.equal(posts.filter(({ quotePostId }) => quotePostId).length, quotes.length);
 

@@ -5,7 +5,7 @@ import { forgetExpiredSessions } from "./sessions.js";
 export const accounts = { routes, sweeps: [{ schedule: EVERY_HOUR, run: forgetExpiredSessions }] };
 
 export { endAllSessions, hashToken, identify, startSession } from "./sessions.js";
-export { resetProfile } from "./profile.js";
+export { editProfile, resetProfile } from "./profile.js";
 export { forgiveWrongPasswords } from "./signIn.js";
 export {
   claimUsername,

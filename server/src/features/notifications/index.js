@@ -12,5 +12,5 @@ export const notifications = {
   forgetUser: forgetNotifications,
 };
 
-export { loadNotifications } from "./inbox.js";
+export { listNotifications, loadNotifications, markNotificationsRead } from "./inbox.js";
 export { notifyOfItem, notifyOfModeration } from "./notify.js";

@@ -20,6 +20,7 @@ export const topics = {
   marks: [likedMark],
 };
 
+export { editPost } from "./editing.js";
 export { findPostsSince, loadPostContext, loadRecentPostsBy } from "./inspection.js";
 export { setLiked } from "./likes.js";
 export { castVote } from "./polls.js";

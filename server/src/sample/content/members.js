@@ -12,14 +12,26 @@ const EXPRESS = "Monsoon Express";
 export const MEMBERS = [
   {
     username: "anu_r",
+    displayName: "Anu",
     fanOf: [DEHLEEZ, LETTERS, COURT, UDAAN, CHAAND, EXPRESS, "Ira Malhotra", "Flat 4B Forever"],
     follows: ["meher_reads", "seoul_sakhi", "kabir_k", "filmy_farhan"],
   },
-  { username: "nandini_desk", role: "editor", fanOf: [DEHLEEZ, EXPRESS, LETTERS] },
-  { username: "mod_farah", role: "moderator", fanOf: [DEHLEEZ, COURT, "Star Rang"] },
-  { username: "raghav_desk", role: "editor" },
+  {
+    username: "nandini_desk",
+    displayName: "Nandini Kelkar",
+    role: "editor",
+    fanOf: [DEHLEEZ, EXPRESS, LETTERS],
+  },
+  {
+    username: "mod_farah",
+    displayName: "Farah",
+    role: "moderator",
+    fanOf: [DEHLEEZ, COURT, "Star Rang"],
+  },
+  { username: "raghav_desk", displayName: "Raghav Sethi", role: "editor" },
   {
     username: "meher_reads",
+    displayName: "Meher",
     fanOf: [DEHLEEZ, LETTERS, "Ira Malhotra"],
     follows: ["tara", "anu_r"],
   },
@@ -32,11 +44,16 @@ export const MEMBERS = [
   { username: "zoya99", fanOf: [DEHLEEZ, UDAAN, "Devrath Sehgal"], follows: ["tara"] },
   {
     username: "seoul_sakhi",
+    displayName: "Seoul Sakhi",
     fanOf: [LETTERS, "Ninth Hill Lantern Shop", "Han Seo-rin", "Byeolbit TV"],
   },
   { username: "filmy_farhan", fanOf: [CHAAND, EXPRESS, "Aakhri Matinee", "Arhaan Vohra"] },
   { username: "ira_s", fanOf: [UDAAN, "Ira Malhotra", "Naina Bhagwat"], follows: ["zoya99"] },
-  { username: "sunita_ji", fanOf: [DEHLEEZ, "Rasoi Ki Rani Sa", "Sur Ki Seedhi"] },
+  {
+    username: "sunita_ji",
+    displayName: "सुनीता जी",
+    fanOf: [DEHLEEZ, "Rasoi Ki Rani Sa", "Sur Ki Seedhi"],
+  },
   { username: "trp_tracker", fanOf: [DEHLEEZ, "Star Rang", "Jharokha TV"] },
   { username: "vakeel_babu", fanOf: [COURT, "Kaagaz Ka Qila", "Rang+"], follows: ["kabir_k"] },
   {

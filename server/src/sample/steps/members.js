@@ -1,10 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { schemas } from "#contract";
-import { claimUsername, createUser, hashPassword, loadUser } from "#features/accounts";
+import { claimUsername, createUser, editProfile, hashPassword, loadUser } from "#features/accounts";
 import { MEMBERS, SIGN_INS } from "../content/members.js";
 import { FOUNDING } from "./ages.js";
 
-async function join(tx, world, { username, role = "member" }) {
+async function join(tx, world, { username, displayName, role = "member" }) {
   // An account with no password cannot be signed into.
   let credentials = { email: `${username}@sample.invalid` };
   if (SIGN_INS[role] === username) {
@@ -17,6 +17,7 @@ async function join(tx, world, { username, role = "member" }) {
   }
   const id = await createUser(tx, { ...credentials, role });
   await claimUsername(tx, { id, role }, schemas.username.parse(username));
+  if (displayName) await editProfile(tx, { id, role }, schemas.profileInput.parse({ displayName }));
   world.members.set(username, await loadUser(tx, id));
 }
 

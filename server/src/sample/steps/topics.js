@@ -1,6 +1,6 @@
 import { schemas } from "#contract";
-import { flagTopic, hide } from "#features/moderation";
-import { addPost, castVote, loadTopic, setLiked, startTopic } from "#features/topics";
+import { fileReport, flagTopic, hide } from "#features/moderation";
+import { addPost, castVote, editPost, loadTopic, setLiked, startTopic } from "#features/topics";
 import { MINUTE } from "#platform/clock.js";
 import { SIGN_INS } from "../content/members.js";
 import { TOPICS } from "../content/topics/index.js";
@@ -41,11 +41,12 @@ async function fillPoll(tx, world, topicId, { votes, multi }) {
   }
 }
 
-async function open(tx, world, thread, { forum, by, title, body, poll, likes }) {
+async function open(tx, world, thread, { forum, by, title, body, spoiler, poll, likes }) {
   const author = world.members.get(by);
   const input = schemas.topicInput.parse({
     title,
     body: await bodyHtml(tx, author, body),
+    spoiler,
     poll: poll && {
       options: Object.keys(poll.votes),
       multi: poll.multi,
@@ -67,11 +68,15 @@ async function reply(tx, world, thread, entry) {
   const { by, quoted, likes, text } = REPLY_LINE.exec(entry.line ?? entry).groups;
   const author = world.members.get(by);
   const input = schemas.replyInput.parse({
-    body: await bodyHtml(tx, author, [text]),
+    body: await bodyHtml(tx, author, [entry.firstDraft ?? text]),
     quotePostId: thread.latestPostBy.get(quoted),
   });
   const id = await addPost(tx, author, thread.id, input);
+  if (entry.firstDraft)
+    await editPost(tx, author, id, { body: await bodyHtml(tx, author, [text]) });
   await settlePost(tx, world, thread, { id, author, likes });
+  for (const [reporter, reason] of Object.entries(entry.reports ?? {}))
+    await fileReport(tx, world.members.get(reporter), { itemType: "post", itemId: id, reason });
   if (entry.hiddenFor) await hide(tx, moderatorOf(world), { type: "post", id }, entry.hiddenFor);
 }
 

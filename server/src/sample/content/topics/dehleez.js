@@ -46,6 +46,7 @@ export const DEHLEEZ = [
   {
     by: "zoya99",
     title: "Next week's track, from the set",
+    spoiler: true,
     age: "11 h",
     quietFor: "1 h",
     likes: 5,
@@ -86,6 +87,10 @@ export const DEHLEEZ = [
     replies: [
       "toronto_tanu +2: Thank you, Meher. You save my lunch break every day.",
       "rocky_007: 22 minute mein ek chaabi mili. Wah.",
+      {
+        line: "rocky_007: Only people with no life would read an update this long.",
+        reports: { tara: "Abuse or bullying", sunita_ji: "Abuse or bullying" },
+      },
       "mod_farah: Closing this one so that we all stay in one place. See you in the 412 thread.",
     ],
   },
