@@ -7,6 +7,6 @@ create table rate_limits (
 create table idempotency_keys (
   key text primary key,
   fingerprint text not null,
-  created_id text,
+  created_id text not null,
   expires_at timestamptz not null
 );

@@ -1,6 +1,5 @@
 import { createHmac } from "node:crypto";
 import { DAY } from "./clock.js";
-import { keepExisting } from "./database/sql.js";
 import { invalid, Refusal } from "./errors.js";
 
 const MAX_KEY_LENGTH = 200;
@@ -13,10 +12,11 @@ const digest = (key, value) =>
   createHmac("sha256", key).update(JSON.stringify(value)).digest("base64url");
 
 /**
- * Runs `create(tx)`, which returns the new thing's id, at most once for the request's Idempotency-Key.
- * A repeat gets the first id back, and meets no rate limit since `create` does not run.
+ * Runs `create(tx)`, which returns the new thing's id, to effect at most once for the request's
+ * Idempotency-Key. A repeat is rolled back, whether a rate limit or the stored key stops it, and gets
+ * the first id. So only repeats pay for looking the key up.
  */
-export function createOnce(site, request, create) {
+export async function createOnce(site, request, create) {
   const clientKey = request.headers["idempotency-key"];
   if (!clientKey) return site.write(create);
   if (clientKey.length > MAX_KEY_LENGTH) {
@@ -25,35 +25,29 @@ export function createOnce(site, request, create) {
   const key = digest(clientKey, [request.viewer?.id, request.url]);
   const fingerprint = digest(clientKey, request.body ?? null);
 
-  return site.write(async (tx) => {
-    // A repeat that overlaps the first waits here until that one commits or fails.
-    const claimed = await tx.db
-      .insertInto("idempotencyKeys")
-      .values({ key, fingerprint, expiresAt: tx.clock.after(KEY_LIFETIME) })
-      .onConflict(keepExisting)
-      .returning("key")
+  try {
+    return await site.write(async (tx) => {
+      const createdId = await create(tx);
+      const expiresAt = tx.clock.after(KEY_LIFETIME);
+      await tx.db
+        .insertInto("idempotencyKeys")
+        .values({ key, fingerprint, createdId, expiresAt })
+        .execute();
+      return createdId;
+    });
+  } catch (error) {
+    const earlier = await site.db
+      .selectFrom("idempotencyKeys")
+      .selectAll()
+      .where("key", "=", key)
       .executeTakeFirst();
-    if (!claimed) return earlierId(tx, key, fingerprint);
-
-    const createdId = await create(tx);
-    await tx.db.updateTable("idempotencyKeys").set({ createdId }).where("key", "=", key).execute();
-    return createdId;
-  });
-}
-
-async function earlierId(tx, key, fingerprint) {
-  const earlier = await tx.db
-    .selectFrom("idempotencyKeys")
-    .select(["fingerprint", "createdId"])
-    .where("key", "=", key)
-    .executeTakeFirstOrThrow();
-  if (earlier.fingerprint !== fingerprint) {
+    if (!earlier) throw error;
+    if (earlier.fingerprint === fingerprint) return earlier.createdId;
     throw new Refusal(
       "already_sent",
       "An earlier version of this did reach us. Send again only if you want this one as well.",
     );
   }
-  return earlier.createdId;
 }
 
 export const forgetExpiredKeys = (site) =>

@@ -26,14 +26,14 @@ export const routes = [
       const { email, password } = request.body;
       await countAttempt(site, request.ip);
       const passwordHash = await hashPassword(password);
-      let isNew = false;
+      let newId;
       const userId = await createOnce(site, request, async (tx) => {
-        isNew = true;
         await takeTurn(tx, SIGN_UPS_PER_ADDRESS, request.ip);
-        return createUser(tx, { email, passwordHash });
+        newId = await createUser(tx, { email, passwordHash });
+        return newId;
       });
       // A repeat is a sign-in: it must not outlive a change of password.
-      return signedIn(site, isNew ? userId : await checkPassword(site, request.body));
+      return signedIn(site, userId === newId ? userId : await checkPassword(site, request.body));
     },
   },
   {
