@@ -9,10 +9,10 @@ const outcomesOf = (answers) =>
 const REPLY = { body: "<p>Sahi baat.</p>" };
 
 describe("requests that overlap", NEEDS_POSTGRES, () => {
-  let testSite, guest, person, topic;
+  let testSite, guest, person, topic, reply;
   before(async () => {
     testSite = await startTestSite();
-    ({ guest, person, topic } = communityOf(testSite));
+    ({ guest, person, topic, reply } = communityOf(testSite));
   });
   after(() => testSite.stop());
 
@@ -79,6 +79,66 @@ describe("requests that overlap", NEEDS_POSTGRES, () => {
     assert.equal(replies.length, 1);
     for (const { status, body } of answers)
       assert.deepEqual([status, body.id], [201, replies[0].id]);
+  });
+
+  test("overlapping edits that add a mention notify once", async () => {
+    const [by, fan] = await atOnce(2, () => person());
+    const [{ id }] = await postsOf(await topic({ by }));
+    const answers = await atOnce(6, (n) =>
+      by.patch(`/posts/${id}`, { body: `@${fan.username} ${n}` }),
+    );
+    assert.deepEqual(outcomesOf(answers), Array(6).fill(200));
+    assert.equal((await fan.get("/notifications")).body.items.length, 1);
+  });
+
+  test("members and moderators at work on the same topics never deadlock, and counts hold", async () => {
+    const moderator = await person({ role: "moderator" });
+    const forumIds = (await atOnce(2, () => topic())).map(({ forumId }) => forumId);
+    const why = { reason: "Spam" };
+    for (let round = 0; round < 6; round += 1) {
+      const [troll, fan, ...repliers] = await atOnce(6, () => person());
+      const threads = [];
+      for (let n = 0; n < 4; n += 1) {
+        const thread = await topic({
+          by: troll,
+          forumId: forumIds[n % 2],
+          poll: { options: ["Haan", "Nahi"] },
+        });
+        threads.push({
+          ...thread,
+          post: `/posts/${(await reply({ by: fan, topicId: thread.id })).id}`,
+        });
+      }
+      const answers = await Promise.all([
+        moderator.put(`/members/${troll.id}/suspension`, {
+          ...why,
+          days: 1,
+          hideRecentPosts: true,
+        }),
+        ...threads.flatMap(({ id, forumId, poll, post }, n) => [
+          moderator.put(`/topics/${id}/forum`, { forumId: forumIds[(n + 1) % 2] }),
+          repliers[n].post(`/topics/${id}/posts`, REPLY),
+          repliers[n].put(`${post}/like`),
+          fan.patch(post, { body: `@${troll.username}` }),
+          (n + round) % 2 ? fan.delete(post) : moderator.put(`${post}/hidden`, why),
+          fan.post(`/polls/${poll.id}/votes`, { optionIds: [poll.options[0].id] }),
+          repliers[n].put(`/forums/${forumId}/read`),
+        ]),
+      ]);
+      assert.deepEqual(
+        answers.filter(({ status }) => status >= 500),
+        [],
+      );
+      for (const thread of threads) {
+        await moderator.delete(`/topics/${thread.id}/hidden`);
+        const shown = (await postsOf(thread)).filter(({ hidden }) => !hidden);
+        assert.equal((await reload(thread)).postCount, shown.length);
+      }
+      for (const id of forumIds) {
+        const listed = (await guest.get(`/forums/${id}/topics`)).body.items;
+        assert.equal((await guest.get(`/forums/${id}`)).body.topicCount, listed.length);
+      }
+    }
   });
 
   test("one username, in any case, goes to one account", async () => {

@@ -1,8 +1,10 @@
 import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
 import { sql } from "kysely";
+import { SOCKET_SIGNED_OUT } from "#contract";
 import { clientOf, communityOf } from "#testing/community.js";
 import { eventually } from "#testing/eventually.js";
+import { openSocket } from "#testing/sockets.js";
 import { createTestStorage, NEEDS_POSTGRES, startTestSite } from "#testing/testSite.js";
 
 const REPLY = { body: "<p>Sahi baat.</p>" };
@@ -44,6 +46,19 @@ describe("two sites on one database", NEEDS_POSTGRES, () => {
 
     await fan.post("/auth/logout");
     await eventually(async () => assert.equal(await statusThere(), 401));
+  });
+
+  test("a socket on one hears of a reply, a notification and a sign-out on the other", async () => {
+    const by = await person();
+    const { id } = await topic({ by });
+    const socket = await openSocket(there.app, by.token);
+    await socket.view(id);
+    socket.messages.length = 0;
+    const post = await reply({ topicId: id });
+    assert.equal((await socket.next("post.new")).postId, post.id);
+    assert.equal((await socket.next("notification.new")).notification.kind, "reply");
+    await by.post("/auth/logout");
+    assert.equal(await socket.closeCode, SOCKET_SIGNED_OUT);
   });
 
   test("each hears a committed event once, and never one that was rolled back", async () => {

@@ -1,7 +1,7 @@
 import { paths } from "#contract";
 import { loadUser, resetProfile, suspendUser } from "#features/accounts";
 import { notifyOfModeration } from "#features/notifications";
-import { findPostsSince, loadRecentPostsBy } from "#features/topics";
+import { holdPostsSince, loadRecentPostsBy } from "#features/topics";
 import { DAY } from "#platform/clock.js";
 import { Refusal } from "#platform/errors.js";
 import { hideQuietly } from "./contentActions.js";
@@ -29,7 +29,7 @@ async function recordSanction(tx, moderator, id, { action, title, reason }) {
 
 // A topic's title is its starter's writing too, so the topics that they started go whole.
 async function hideRecentPosts(tx, moderator, id, reason) {
-  for (const post of await findPostsSince(tx, id, tx.clock.after(-RECENT))) {
+  for (const post of await holdPostsSince(tx, id, tx.clock.after(-RECENT))) {
     await hideQuietly(
       tx,
       moderator,

@@ -24,7 +24,10 @@ const selectRows = (site) =>
       "read",
       "notifications.createdAt",
     ])
-    .select(authorColumns("users"));
+    .select(authorColumns("users"))
+    .where(
+      sql`not exists (select from blocks where user_id = notifications.user_id and blocked_id = actor_id)`,
+    );
 
 /** Rows as notifications. One whose item can no longer be seen is left out. */
 async function present(site, rows, viewer) {

@@ -22,12 +22,13 @@ export async function registerDevice(tx, viewer, token, { platform, deviceToken 
   return { relayed: Boolean(tx.settings.pushRelayUrl) };
 }
 
+// The devices are held, or a sign-out at the same moment would fail the post that is being announced.
 export async function queuePushes(tx, notificationIds) {
   if (!tx.settings.pushRelayUrl) return;
   await sql`
     insert into pushes (notification_id, device_token, due_at)
     select id, device_token, ${tx.clock.now()} from notifications join devices using (user_id)
-    where id = any(${notificationIds})`.execute(tx.db);
+    where id = any(${notificationIds}) for key share of devices`.execute(tx.db);
 }
 
 // Claiming a push books its retry, so one that fails, or whose process dies, comes round again.

@@ -1,6 +1,5 @@
 import { sql } from "kysely";
 import { found } from "#platform/errors.js";
-import { unreadPosts } from "./unread.js";
 
 const NEVER_BACKWARDS = sql`on conflict (user_id, topic_id)
   do update set position = greatest(topic_reads.position, excluded.position)`;
@@ -22,8 +21,10 @@ export async function markForumRead(tx, viewer, forumId) {
   await sql`
     insert into topic_reads (user_id, topic_id, position)
     select ${viewer.id}, id, last_position from (
-      (select id, last_position from topics where forum_id = ${forumId} and ${unreadPosts(viewer)} > 0
-       order by pinned desc, last_post_at desc limit ${sql.lit(TOPICS_MARKED_ONE_BY_ONE)})
+      (select * from (
+         select id, last_position from topics where forum_id = ${forumId}
+         order by pinned desc, last_post_at desc limit ${sql.lit(TOPICS_MARKED_ONE_BY_ONE)}
+       ) latest where not exists (select from topic_reads where user_id = ${viewer.id} and topic_id = id))
       union
       (select id, last_position from topics join topic_reads on topic_id = id
        where forum_id = ${forumId} and user_id = ${viewer.id} and position < last_position)

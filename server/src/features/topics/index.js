@@ -21,7 +21,7 @@ export const topics = {
 };
 
 export { editPost } from "./editing.js";
-export { findPostsSince, loadPostContext, loadRecentPostsBy } from "./inspection.js";
+export { holdPostsSince, loadPostContext, loadRecentPostsBy } from "./inspection.js";
 export { setLiked } from "./likes.js";
 export { castVote } from "./polls.js";
 export { addPost, startTopic } from "./posting.js";

@@ -73,11 +73,17 @@ export const loadRecentPostsBy = (site, authorId) =>
       .limit(sql.lit(RECENT_POSTS)),
   );
 
-/** `{ id, topicId, position }` of what a member has posted since `moment` and is still shown. */
-export const findPostsSince = (site, authorId, moment) =>
-  site.db
-    .selectFrom("posts")
-    .select(["id", "topicId", "position"])
-    .where(sql`author_id = ${authorId} and created_at >= ${moment} and not hidden`)
-    .orderBy("topicId")
-    .execute();
+/**
+ * `{ id, topicId, position }` of what a member has posted since `moment` and is still shown. Their topics
+ * are held first and they come in the order in which a move takes forums, so hiding them cannot deadlock.
+ */
+export async function holdPostsSince(tx, authorId, moment) {
+  const isRecent = sql`posts.author_id = ${authorId} and posts.created_at >= ${moment} and not posts.hidden`;
+  const { rows } = await sql`
+    with held as materialized (
+      select id, forum_id from topics where id in (select topic_id from posts where ${isRecent})
+      order by id for no key update)
+    select posts.id, topic_id, position from posts join held on held.id = topic_id
+    where ${isRecent} order by forum_id::text, posts.id`.execute(tx.db);
+  return rows;
+}

@@ -76,12 +76,17 @@ export async function setPostHidden(tx, id, hidden) {
     throw new Refusal("conflict", "Its author deleted this post, so it can't be restored.");
 
   await tx.db.updateTable("posts").set({ hidden }).where("id", "=", id).execute();
-  const lastPosterId = sql`coalesce(
-    (select author_id from posts where topic_id = topics.id and not hidden order by position desc limit 1),
-    author_id)`;
+  // A removed reply no longer makes its topic look new, in lists or in unread counts.
+  const ofLastPost = (column) => sql`coalesce(
+    (select ${sql.ref(column)} from posts where topic_id = topics.id and not hidden order by position desc limit 1),
+    ${sql.ref(column)})`;
   await tx.db
     .updateTable("topics")
-    .set({ postCount: plus("postCount", hidden ? -1 : 1), lastPosterId })
+    .set({
+      postCount: plus("postCount", hidden ? -1 : 1),
+      lastPosterId: ofLastPost("authorId"),
+      lastPostAt: ofLastPost("createdAt"),
+    })
     .where("id", "=", topic.id)
     .execute();
   await setUsesWithdrawn(tx, { type: "post", ids: [id] }, hidden || topic.hidden);

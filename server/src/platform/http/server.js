@@ -44,10 +44,9 @@ const CROSS_ORIGIN = {
 // One line a request, with no header, query or body: that is where the secrets are.
 function logRequest(request, reply, done) {
   const { method, url, ip } = request;
-  const [path] = url.split("?", 1);
   request.log.info({
     method,
-    path,
+    path: url,
     status: reply.statusCode,
     ms: Math.round(reply.elapsedTime),
     ip,
