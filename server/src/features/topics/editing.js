@@ -1,6 +1,6 @@
-import { MESSAGES } from "#contract";
+import { isNewcomer, MESSAGES, NEWCOMER_LIMITS } from "#contract";
 import { replaceUses } from "#features/media";
-import { MINUTE } from "#platform/clock.js";
+import { HOUR, MINUTE } from "#platform/clock.js";
 import { notFound, Refusal } from "#platform/errors.js";
 import { takeTurn } from "#platform/rateLimits.js";
 import { notifyOfPost, preparePost } from "./postContent.js";
@@ -18,6 +18,14 @@ const EDITING_LIMIT = {
   max: 30,
   window: 10 * MINUTE,
   message: "That's a lot of edits.",
+};
+
+// Or a newcomer could reach any number of members by swapping one post's mentions again and again.
+const ADDED_MENTIONS_LIMIT = {
+  name: "added-mentions",
+  max: NEWCOMER_LIMITS.mentions,
+  window: NEWCOMER_LIMITS.hours * HOUR,
+  message: MESSAGES.newcomer,
 };
 
 function checkOwn(author, what, { authorId, hidden }) {
@@ -50,6 +58,10 @@ export async function editPost(tx, author, id, { body }) {
   await startEdit(tx, author, topic);
   const { columns, mediaIds, mentionedIds } = await preparePost(tx, author, body);
   if (columns.body === post.body) return;
+  if (isNewcomer(author, tx.clock.millis())) {
+    for (const username of columns.mentions)
+      if (!post.mentions.includes(username)) await takeTurn(tx, ADDED_MENTIONS_LIMIT, id);
+  }
 
   const now = tx.clock.now();
   await tx.db

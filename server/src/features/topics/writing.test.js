@@ -64,6 +64,15 @@ test("a first day's post holds three mentions and one picture", async () => {
   assert.equal((await send([...mentions, ...pictures])).mentions.length, 4);
 });
 
+test("on a first day, edits cannot keep swapping a post's mentions", async () => {
+  const by = await person();
+  const { id } = await reply({ by, topicId: (await topic()).id });
+  const mentionAnother = async () =>
+    outcomeOf(by.patch(`/posts/${id}`, { body: `@${(await person()).username}` }));
+  for (const outcome of ["200", "200", "200", "429 rate_limited"])
+    assert.equal(await mentionAnother(), outcome);
+});
+
 test("mention suggestions put the topic's writers first, and leave out the blocked", async () => {
   const [fan, first, writer, blocked] = await Promise.all(
     ["reader", "zo_a", "zo_b", "zo_c"].map((username) => person({ username })),
