@@ -2,5 +2,3 @@ import { forgetBlocks } from "./blocks.js";
 import { routes } from "./routes.js";
 
 export const blocks = { routes, forgetUser: forgetBlocks };
-
-export { setBlocked } from "./blocks.js";
