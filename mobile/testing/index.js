@@ -1,0 +1,4 @@
+export { device } from "./native/device";
+export * from "./phone";
+export { standIn } from "./standIn";
+export * from "./user";

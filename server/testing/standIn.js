@@ -1,0 +1,69 @@
+import { EventEmitter, once } from "node:events";
+import { createServer } from "node:http";
+import { suspendUser } from "#features/accounts";
+import { DAY } from "#platform/clock.js";
+import { clientOf, communityOf, TEST_PASSWORD } from "./community.js";
+import { createFaultSwitch } from "./standInFaults.js";
+import { startTestSite } from "./testSite.js";
+
+export const SOCKET_EVENTS = ["message.new", "message.read", "notification.new", "post.new"];
+
+// Each takes and gives plain data, so that it can be called from another process.
+function fixturesOf({ site, app }) {
+  const community = communityOf({ site, app });
+  const writtenBy =
+    (make) =>
+    ({ by, ...fields } = {}) =>
+      make({ by: by && clientOf(app, by.token), ...fields });
+
+  return {
+    async person(fields) {
+      const { token } = await community.person(fields);
+      const { body: user } = await clientOf(app, token).get("/me");
+      return { ...user, token, password: TEST_PASSWORD };
+    },
+    entity: community.entity,
+    article: community.article,
+    topic: writtenBy(community.topic),
+    reply: writtenBy(community.reply),
+    suspend: ({ id }, reason) =>
+      site.write((tx) => suspendUser(tx, id, { until: site.clock.after(DAY), reason })),
+    stopClock: () => site.clock.stopAt(site.clock.now()),
+    /** Calls `route` ("GET /topics/9") as `person`, or as a guest, past any fault. Gives the answer's body. */
+    async call(person, route, input) {
+      const [method, path] = route.split(" ");
+      const client = clientOf(app, person?.token);
+      const { status, body } = await client[method.toLowerCase()](path, input);
+      if (status >= 400) throw new Error(`${route} answered ${status}: ${body.error.message}`);
+      return status === 204 ? null : body;
+    },
+  };
+}
+
+/**
+ * What the app is tested against: the real server on an in-memory database, on loopback. It comes with
+ * fixtures, the controls of its fault switch, and a `socket` that emits the site's events.
+ */
+export async function startStandIn({ port = 0, webAppFolder } = {}) {
+  const { site, app, stop } = await startTestSite({ webAppFolder });
+  await app.ready();
+  const { handle, controls } = createFaultSwitch(app);
+  // The client closes idle connections, so that none is closed under a request that reuses it.
+  const server = createServer({ keepAliveTimeout: 0 }, handle).listen(port, "127.0.0.1");
+  await once(server, "listening");
+
+  const socket = new EventEmitter();
+  for (const event of SOCKET_EVENTS) site.events.on(event, (ids) => socket.emit(event, ids));
+
+  return {
+    origin: `http://127.0.0.1:${server.address().port}`,
+    socket,
+    ...fixturesOf({ site, app }),
+    ...controls,
+    async stop() {
+      server.close();
+      server.closeAllConnections();
+      await stop();
+    },
+  };
+}

@@ -1,0 +1,16 @@
+// The stand-in as a child process, for Jest, whose workers cannot hold the embedded database.
+import { SOCKET_EVENTS, startStandIn } from "./standIn.js";
+
+const { origin, socket, stop, ...methods } = await startStandIn();
+
+for (const event of SOCKET_EVENTS) socket.on(event, (ids) => process.send({ event, ids }));
+
+process.on("message", async ({ id, method, args }) => {
+  try {
+    process.send({ id, result: await methods[method](...args) });
+  } catch (error) {
+    process.send({ id, failure: error.message });
+  }
+});
+process.once("disconnect", stop);
+process.send({ origin, methods: Object.keys(methods) });
