@@ -31,6 +31,12 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// The sheet is moved by the phone's UI thread.
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+
 // Nothing is laid out here, so a list is 900 high and each of its rows 100.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });

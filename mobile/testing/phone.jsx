@@ -5,7 +5,7 @@ import { setConnected, wipeDevice } from "./native/device";
 import { standIn } from "./standIn";
 
 // Only so that a failing test ends.
-configure({ asyncUtilTimeout: Number(process.env.PATIENCE ?? 30_000) });
+configure({ asyncUtilTimeout: 30_000 });
 
 let running;
 
