@@ -22,6 +22,7 @@ function projectFor(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    displayName: platform,
     roots: ["<rootDir>/src", "<rootDir>/testing"],
     resolver: "react-native-worklets/jest/resolver.js",
     transform: { ...preset.transform, "\\.mjs$": preset.transform[SCRIPTS] },
@@ -31,8 +32,9 @@ function projectFor(platform) {
     ],
     moduleNameMapper: {
       "\\.svg$": "<rootDir>/testing/native/svgFile.js",
-      // Node's build, which makes real requests.
+      // Node's builds, which make real requests.
       "^axios$": require.resolve("axios"),
+      "^ws$": require.resolve("ws"),
       ...preset.moduleNameMapper,
     },
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],

@@ -1,11 +1,12 @@
 import { readFileSync } from "node:fs";
 import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
 import "react-native-css-interop/dist/runtime/components";
-import { device, PhoneFormData } from "./native/device";
+import { device, PhoneFormData, PhoneSocket } from "./native/device";
 
 // Loaded once for all runs: the renderer, what tests look into, and what is slow to load.
 const KEPT_MODULES = [
   "./native/device",
+  "./native/notifications",
   "@10play/tentap-editor",
   "@charcha/contract",
   "@gorhom/bottom-sheet",
@@ -16,6 +17,7 @@ const KEPT_MODULES = [
   "@shopify/flash-list",
   "axios",
   "expo",
+  "expo-clipboard",
   "expo-font",
   "expo-image",
   "expo-linear-gradient",
@@ -49,6 +51,7 @@ for (const name of KEPT_MODULES) {
 
 injectData(JSON.parse(readFileSync(process.env.COMPILED_STYLES, "utf8")));
 global.FormData = PhoneFormData;
+global.WebSocket = PhoneSocket;
 
 const timers = new Set();
 const startTimer = setTimeout;
@@ -75,6 +78,7 @@ export function startProcess() {
 /** Ends a run as the system does, with no time to finish anything. */
 export function killProcess() {
   device.run += 1;
+  device.sockets.forEach((socket) => socket.removeAllListeners("message").terminate());
   timers.forEach((timer) => clearTimeout(timer));
   timers.clear();
 }

@@ -16,6 +16,8 @@ jest.mock("expo-image-picker", () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 
+jest.mock("expo-notifications", () => require("./native/notifications").notifications);
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("react-native-share", () => ({ open: jest.fn(async () => ({ success: true })) }));
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 jest.mock("expo-linking", () => ({

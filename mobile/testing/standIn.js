@@ -5,7 +5,7 @@ import path from "node:path";
 const SCRIPT = path.join(__dirname, "../../server/testing/standInProcess.js");
 
 /** The stand-in server, one for each test file. Its methods are those of `startStandIn`, and all are async. */
-export const standIn = { socket: new EventEmitter() };
+export const standIn = {};
 
 const answers = new EventEmitter();
 let callCount = 0;
@@ -26,9 +26,7 @@ beforeAll(async () => {
   const [{ origin, methods }] = await Promise.race([once(child, "message"), exited]);
   if (!origin) throw new Error("The stand-in did not start");
 
-  child.on("message", ({ id, event, ids, ...answer }) =>
-    event ? standIn.socket.emit(event, ids) : answers.emit(id, answer),
-  );
+  child.on("message", ({ id, ...answer }) => answers.emit(id, answer));
   for (const method of methods) standIn[method] = (...args) => ask(method, args);
   standIn.origin = origin;
   process.env.EXPO_PUBLIC_SERVER_URL = origin;

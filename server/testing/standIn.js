@@ -1,4 +1,4 @@
-import { EventEmitter, once } from "node:events";
+import { once } from "node:events";
 import { createServer } from "node:http";
 import { suspendUser } from "#features/accounts";
 import { DAY } from "#platform/clock.js";
@@ -6,7 +6,14 @@ import { clientOf, communityOf, TEST_PASSWORD } from "./community.js";
 import { createFaultSwitch } from "./standInFaults.js";
 import { startTestSite } from "./testSite.js";
 
-export const SOCKET_EVENTS = ["message.new", "message.read", "notification.new", "post.new"];
+/** The fake side of the socket: events that nothing caused, and a connection that drops. */
+function socketControlsOf({ websocketServer: { clients } }) {
+  return {
+    emit: (event) => clients.forEach((socket) => socket.send(JSON.stringify(event))),
+    dropSockets: () => clients.forEach((socket) => socket.terminate()),
+    countSockets: () => clients.size,
+  };
+}
 
 // Each takes and gives plain data, so that it can be called from another process.
 function fixturesOf({ site, app }) {
@@ -28,6 +35,12 @@ function fixturesOf({ site, app }) {
     reply: writtenBy(community.reply),
     suspend: ({ id }, reason) =>
       site.write((tx) => suspendUser(tx, id, { until: site.clock.after(DAY), reason })),
+    devicesOf: ({ id }) =>
+      site.db
+        .selectFrom("devices")
+        .select(["platform", "deviceToken"])
+        .where("userId", "=", id)
+        .execute(),
     stopClock: () => site.clock.stopAt(site.clock.now()),
     /** Calls `route` ("GET /topics/9") as `person`, or as a guest, past any fault. Gives the answer's body. */
     async call(person, route, input) {
@@ -42,22 +55,21 @@ function fixturesOf({ site, app }) {
 
 /**
  * What the app is tested against: the real server on an in-memory database, on loopback. It comes with
- * fixtures, the controls of its fault switch, and a `socket` that emits the site's events.
+ * fixtures, and the controls of its fault switch and its socket.
  */
 export async function startStandIn({ port = 0, webAppFolder } = {}) {
   const { site, app, stop } = await startTestSite({ webAppFolder });
   await app.ready();
-  const { handle, controls } = createFaultSwitch(app);
+  const { handle, upgrade, controls } = createFaultSwitch(app);
   // The client closes idle connections, so that none is closed under a request that reuses it.
   const server = createServer({ keepAliveTimeout: 0 }, handle).listen(port, "127.0.0.1");
   await once(server, "listening");
 
-  const socket = new EventEmitter();
-  for (const event of SOCKET_EVENTS) site.events.on(event, (ids) => socket.emit(event, ids));
+  server.on("upgrade", upgrade);
 
   return {
     origin: `http://127.0.0.1:${server.address().port}`,
-    socket,
+    ...socketControlsOf(app),
     ...fixturesOf({ site, app }),
     ...controls,
     async stop() {

@@ -51,6 +51,11 @@ export function createFaultSwitch(app) {
     return MISHAPS[fault](request, response, () => faults.size > 0 || waiting.length > 0);
   }
 
+  function upgrade(request, socket, head) {
+    if (faults.has("GET /ws") || faults.has("*")) socket.destroy();
+    else app.server.emit("upgrade", request, socket, head);
+  }
+
   const controls = {
     /**
      * Makes `route` ("POST /topics/9/posts", or "*" for all) go wrong until it is healed:
@@ -75,5 +80,5 @@ export function createFaultSwitch(app) {
     },
   };
 
-  return { handle, controls };
+  return { handle, upgrade, controls };
 }

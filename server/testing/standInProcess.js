@@ -1,9 +1,7 @@
 // The stand-in as a child process, for Jest, whose workers cannot hold the embedded database.
-import { SOCKET_EVENTS, startStandIn } from "./standIn.js";
+import { startStandIn } from "./standIn.js";
 
-const { origin, socket, stop, ...methods } = await startStandIn();
-
-for (const event of SOCKET_EVENTS) socket.on(event, (ids) => process.send({ event, ids }));
+const { origin, stop, ...methods } = await startStandIn();
 
 process.on("message", async ({ id, method, args }) => {
   try {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { plainText } from "../text.js";
-import { memberCard, suspension } from "./accounts.js";
+import { suspension } from "./accounts.js";
 import { author, count, id, listInput, timestamp } from "./common.js";
 
 /** What the app offers. The API takes any reason. */
@@ -131,7 +131,8 @@ export const postContext = z.strictObject({
 });
 
 export const memberRecord = z.strictObject({
-  member: memberCard,
+  /** Also one who has deleted their account, since reports outlive it. */
+  member: author.extend({ type: z.literal("member"), createdAt: timestamp }),
   suspension,
   posts: z.array(inspectedPost),
   reports: z.array(report),

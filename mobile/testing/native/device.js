@@ -1,3 +1,5 @@
+import NodeSocket from "ws";
+
 /** What belongs to the phone rather than to the app, and so outlives a restart. */
 export const device = {
   storage: new Map(),
@@ -6,6 +8,8 @@ export const device = {
   files: new Map(),
   isConnected: true,
   networkListeners: new Set(),
+  sockets: new Set(),
+  push: null,
   /** Counts the app's runs. */
   run: 0,
 };
@@ -13,6 +17,7 @@ export const device = {
 export function wipeDevice() {
   for (const contents of [device.storage, device.keychain, device.files]) contents.clear();
   device.isConnected = true;
+  device.push = { permission: "undetermined", token: null, tray: [], lastResponse: null };
 }
 
 /** One run's way into `contents`. What a killed app was still about to write is lost. */
@@ -53,5 +58,14 @@ export function setConnected(isConnected) {
 export class PhoneFormData extends FormData {
   append(field, { uri, type, name }) {
     super.append(field, new Blob([device.files.get(uri)], { type }), name);
+  }
+}
+
+/** A real WebSocket. Like React Native's, it reports a failure only by closing. */
+export class PhoneSocket extends NodeSocket {
+  constructor(address) {
+    super(address);
+    device.sockets.add(this);
+    this.on("error", () => {}).on("close", () => device.sockets.delete(this));
   }
 }

@@ -10,12 +10,19 @@ import Button from "./Button";
 /** Chooses a calendar date ("2027-01-26"), or none (null), with the platform's own picker. */
 export default function DateInput({ label, value, onChange, earliest }) {
   const { scheme, colors } = useTheme();
-  const [isOpen, setIsOpen] = useState(false);
+  // Fixed while it is open, since Android opens its dialog afresh whenever one of these changes.
+  const [picker, setPicker] = useState(null);
 
-  function choose(_event, date) {
-    setIsOpen(false);
-    onChange(toCalendarDate(date));
-  }
+  const open = () =>
+    setPicker({
+      value: value ? parseISO(value) : new Date(),
+      minimumDate: earliest && parseISO(earliest),
+      onDismiss: () => setPicker(null),
+      onValueChange(_event, date) {
+        setPicker(null);
+        onChange(toCalendarDate(date));
+      },
+    });
 
   return (
     <>
@@ -25,21 +32,18 @@ export default function DateInput({ label, value, onChange, earliest }) {
           icon={Calendar}
           title={value ? formatDate(value) : "Choose a date"}
           label={`${label}: ${value ? formatDate(value) : "none"}`}
-          onPress={() => setIsOpen(!isOpen)}
+          onPress={picker?.onDismiss ?? open}
           className="flex-1"
         />
         {value && <Button kind="link" title="Clear" onPress={() => onChange(null)} />}
       </View>
-      {isOpen && (
+      {picker && (
         <DateTimePicker
           testID="date-picker"
           display={process.env.EXPO_OS === "ios" ? "inline" : "default"}
-          value={value ? parseISO(value) : new Date()}
-          minimumDate={earliest && parseISO(earliest)}
           themeVariant={scheme}
           accentColor={colors.accent}
-          onValueChange={choose}
-          onDismiss={() => setIsOpen(false)}
+          {...picker}
         />
       )}
     </>

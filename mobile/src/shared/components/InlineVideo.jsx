@@ -15,7 +15,9 @@ function Player({ url, onRetry }) {
   const { status } = useEvent(player, "statusChange", { status: player.status });
   const isFocused = useIsFocused();
 
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   useEffect(() => {
     if (!isFocused) player.pause();
   }, [player, isFocused]);

@@ -11,7 +11,7 @@ import { endSession } from "./session";
 // What a proxy answers when our server is down behind it.
 const GATEWAY_STATUSES = [502, 503, 504];
 
-const client = create({
+export const client = create({
   baseURL: `${SERVER_ORIGIN}/api`,
   timeout: 15_000,
   validateStatus: null,

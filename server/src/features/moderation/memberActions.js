@@ -64,10 +64,14 @@ export async function resetMember(tx, moderator, id, { parts, reason }) {
   });
 }
 
-export const loadMemberRecord = async (site, moderator, id) => ({
-  member: await site.items.card(site, asItem(id), moderator),
-  suspension: (await loadUser(site, id)).suspension,
-  posts: await loadRecentPostsBy(site, id),
-  reports: await loadReportsAgainst(site, id),
-  sanctions: (await listActions(site, { memberId: id })).items,
-});
+export async function loadMemberRecord(site, id) {
+  await site.items.inspect(site, asItem(id));
+  const { username, displayName, avatarUrl, createdAt, suspension } = await loadUser(site, id);
+  return {
+    member: { ...asItem(id), username, displayName, avatarUrl, createdAt },
+    suspension,
+    posts: await loadRecentPostsBy(site, id),
+    reports: await loadReportsAgainst(site, id),
+    sanctions: (await listActions(site, { memberId: id })).items,
+  };
+}

@@ -63,7 +63,7 @@ export const reviewRoutes = [
     access: "moderator",
     params: schemas.idParams,
     answer: schemas.memberRecord,
-    handle: (site, { viewer, params }) => loadMemberRecord(site, viewer, params.id),
+    handle: (site, { params }) => loadMemberRecord(site, params.id),
   },
   {
     route: "GET /moderation/log",
