@@ -1,0 +1,61 @@
+import AxeBuilder from "@axe-core/playwright";
+import { text } from "./support/screen.js";
+import { addSample, serveSite } from "./support/sites.js";
+import { expect, test } from "./support/test.js";
+
+let server;
+let sample;
+
+// A site of its own, because the sample loads only into an empty one.
+test.beforeAll(async () => {
+  server = await serveSite();
+  sample = await addSample(server);
+});
+test.afterAll(() => server.stop());
+
+/** By who opens them, each screen's path and some words that show once it has loaded. */
+const screensOf = ({ thread, post47, article, forum }) => ({
+  guest: [
+    ["/", article.title],
+    ["/sign-in", "Password"],
+  ],
+  editor: [
+    ["/news", article.title],
+    ["/forums", forum.name],
+    ["/watch", "Watch"],
+    ["/me", "Settings"],
+    ["/settings", "Accent colour"],
+    [article.targetPath, article.title],
+    [forum.entityPath, forum.name],
+    [forum.targetPath, thread.title],
+    [`${thread.targetPath}?post=${post47.id}`, "#47"],
+    [`/member/${post47.author.id}`, post47.author.displayName],
+    [`${forum.targetPath}/new`, "Post topic"],
+    [`${thread.targetPath}/reply`, "Send"],
+    ["/desk/article", "Publish"],
+    ["/desk/page", "Kind"],
+    ["/nowhere", /./],
+  ],
+});
+
+async function seriousFaultsIn(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => ["serious", "critical"].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
+for (const colorScheme of ["dark", "light"]) {
+  test(`no screen has a serious fault in ${colorScheme}`, async ({ openApp }) => {
+    test.slow();
+    for (const [role, screens] of Object.entries(screensOf(sample))) {
+      const options = { as: sample.accounts[role], baseURL: server.origin, colorScheme };
+      const page = await openApp("/", options);
+      for (const [path, words] of screens) {
+        await page.goto(path);
+        await expect(text(page, words).first()).toBeVisible();
+        expect.soft(await seriousFaultsIn(page), path).toEqual([]);
+      }
+    }
+  });
+}
