@@ -82,7 +82,7 @@ export default defineConfig([
   { ignores: [...APP, "contract/**"], languageOptions: { globals: globals.nodeBuiltin } },
   { files: ["**/*.cjs"], languageOptions: { globals: globals.node } },
   { files: ["contract/**"], languageOptions: { globals: globals["shared-node-browser"] } },
-  { files: ["e2e/**"], languageOptions: { globals: globals.browser } },
+  { files: ["e2e/**", "bench/app.js"], languageOptions: { globals: globals.browser } },
 
   {
     files: APP,

@@ -6,7 +6,7 @@ test("a followed forum's new topic appears on Home", async ({ community, openApp
   const show = await community.entity();
   const page = await openApp("/", { as: await community.person() });
   await expect(text(page, MESSAGES.emptyFeed)).toBeVisible();
-  await page.clock.install();
+
   const followed = page.waitForResponse((answer) => answer.request().method() === "PUT");
   await page.goto(`/forum/${show.forumId}`);
   await button(page, `Follow ${show.name}`).click();
@@ -19,8 +19,6 @@ test("a followed forum's new topic appears on Home", async ({ community, openApp
   await button(other, "Post topic").click();
   await expect(post(other, 1)).toContainText("Nobody saw it coming.");
 
-  // Home asks again only once its last answer has gone stale.
-  await page.clock.fastForward("01:00");
   await button(page, "Back").click();
   await expect(text(page, "That wedding twist")).toBeVisible();
 });

@@ -9,7 +9,12 @@ const CLEAR_OF_TAB_BAR = 76;
 function renderNotice({ text1, isVisible, hide, props: { onPress } }) {
   if (!isVisible) return null;
   const notice = (
-    <View role="alert" aria-live="polite" className="mx-4 rounded-card bg-text px-4 py-3">
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      className="mx-4 rounded-card bg-text px-4 py-3"
+    >
       <Typography variant="secondary" weight="medium" tone="background">
         {text1}
       </Typography>

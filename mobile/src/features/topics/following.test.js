@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { fill, find, launch, see, seeGone, standIn, tap } from "../../../testing";
 
@@ -56,7 +56,9 @@ test("the Forums tab leads with followed forums' activity, and a forum can be ma
   await find("heading", "Your forums");
   await find("heading", "Busy now");
 
-  await tap(/follower.*1 new/, "link");
+  const [followed] = await screen.findAllByRole("link", { name: topic.forumName });
+  expect(within(followed).getByText("1 new")).toBeVisible();
+  await userEvent.press(followed);
   await tap("Unread", "tab");
   await see(topic.title);
   await tap("Mark forum read");
@@ -92,18 +94,27 @@ test("an event that the stand-in's socket emits reaches the app", async () => {
   expect(await screen.findByLabelText("Password")).toBeVisible();
 });
 
-test("the page chip jumps to the last page, and a post's link can be copied", async () => {
-  const ids = await addReplies(62);
+test("the page chip jumps to the last page", async () => {
+  await addReplies(62);
   await launch({ at: topic.targetPath });
 
   await tap("Page 1 of 3");
   await tap("Page 3, the latest");
-  await tap("Options for post 62");
+
+  await seeGone("Thought 2");
+  expect(await see(/^Thought (4|5|6)\d$/)).toBeVisible();
+});
+
+test("a post's link can be copied", async () => {
+  const ids = await addReplies(2);
+  await launch({ at: topic.targetPath });
+
+  await tap("Options for post 2");
   await tap("Copy link");
 
   await see("Link copied");
   expect(setStringAsync).toHaveBeenCalledWith(
-    `${standIn.origin}${topic.targetPath}?post=${ids[62]}`,
+    `${standIn.origin}${topic.targetPath}?post=${ids[2]}`,
   );
 });
 

@@ -5,7 +5,6 @@ import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { keyOfItem } from "@shared/hooks/usePagedQuery";
 import { usePullToRefresh } from "@shared/hooks/usePullToRefresh";
-import { useRefetchOnFocus } from "@shared/hooks/useRefetchOnFocus";
 import { hasContent } from "@shared/utils/hasContent";
 import LoadState from "./LoadState";
 import MoreState from "./MoreState";
@@ -17,7 +16,6 @@ const FOLLOW_THE_TOP = { disabled: true };
 export default function PagedList({ query, skeleton, empty, header, clearance = 16, ...props }) {
   const list = useRef(null);
   useScrollToTop(list);
-  useRefetchOnFocus(query);
   const pull = usePullToRefresh(query.refresh);
   const items = hasContent(query) ? query.data.items : [];
 

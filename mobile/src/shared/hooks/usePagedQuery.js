@@ -1,4 +1,5 @@
 import { itemTypeOf } from "@charcha/contract";
+import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
 
 export const keyOfItem = (item) => `${itemTypeOf(item)}:${item.id}`;
@@ -13,7 +14,7 @@ function distinctItems({ pages }) {
 }
 
 /** A cursor-paged list, for PagedList. `fetchPage({ cursor, signal })` gives `{ items, nextCursor }`. */
-export function usePagedQuery({ queryKey, fetchPage, ...options }) {
+export function usePagedQuery({ queryKey, fetchPage, enabled = true, ...options }) {
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({
     queryKey,
@@ -21,6 +22,8 @@ export function usePagedQuery({ queryKey, fetchPage, ...options }) {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: distinctItems,
+    // As in useFocusedQuery.
+    enabled: useIsFocused() && enabled,
     ...options,
   });
 

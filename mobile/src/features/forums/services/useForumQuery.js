@@ -1,11 +1,11 @@
 import { paths } from "@charcha/contract";
-import { useQuery } from "@tanstack/react-query";
+import { useFocusedQuery } from "@shared/hooks/useFocusedQuery";
 import { previewOf } from "@shared/libs/navigation";
 import { forumKeys } from "./forumKeys";
 import { fetchForum } from "./forumRequests";
 
 export const useForumQuery = (id) =>
-  useQuery({
+  useFocusedQuery({
     queryKey: forumKeys.forum(id),
     queryFn: ({ signal }) => fetchForum(id, signal),
     placeholderData: previewOf(paths.forum(id)),

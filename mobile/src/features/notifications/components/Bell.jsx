@@ -3,7 +3,6 @@ import { View } from "react-native";
 import Icon from "@shared/components/Icon";
 import Tappable from "@shared/components/Tappable";
 import Typography from "@shared/components/Typography";
-import { useRefetchOnFocus } from "@shared/hooks/useRefetchOnFocus";
 import { openScreen } from "@shared/libs/navigation";
 import { useViewer } from "@shared/store/sessionStore";
 import { formatUnread } from "@shared/utils/format";
@@ -12,7 +11,6 @@ import { useUnreadQuery } from "../services/useUnreadQuery";
 function MemberBell() {
   const query = useUnreadQuery();
   const count = query.data?.count ?? 0;
-  useRefetchOnFocus(query);
 
   return (
     <Tappable

@@ -1,6 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
+import { useFocusedQuery } from "@shared/hooks/useFocusedQuery";
 import { notificationKeys } from "./notificationKeys";
 import { fetchUnread } from "./notificationRequests";
 
 export const useUnreadQuery = () =>
-  useQuery({ queryKey: notificationKeys.unread, queryFn: ({ signal }) => fetchUnread(signal) });
+  useFocusedQuery({
+    queryKey: notificationKeys.unread,
+    queryFn: ({ signal }) => fetchUnread(signal),
+  });

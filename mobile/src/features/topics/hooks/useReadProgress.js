@@ -16,23 +16,20 @@ export function useReadProgress(topicId, position) {
   const sendLatest = useRef(null);
 
   useEffect(() => {
-    sendLatest.current = async ({ isLeaving }) => {
+    sendLatest.current = async () => {
       if (!userId || position <= sent.current) return;
       try {
         await sendReadPosition(topicId, position);
         sent.current = Math.max(sent.current, position);
-        refreshLists({ isUrgent: isLeaving });
+        refreshLists();
       } catch {
         // It is sent again at the next pause. At worst a few posts count as unread once more.
       }
     };
     if (!isOnline) return;
-    const timer = setTimeout(
-      () => sendLatest.current({ isLeaving: !isFocused }),
-      isFocused ? PAUSE : 0,
-    );
+    const timer = setTimeout(sendLatest.current, isFocused ? PAUSE : 0);
     return () => clearTimeout(timer);
   }, [topicId, position, userId, isOnline, isFocused]);
 
-  useEffect(() => () => void sendLatest.current({ isLeaving: true }), []);
+  useEffect(() => () => void sendLatest.current(), []);
 }

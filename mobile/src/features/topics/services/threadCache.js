@@ -1,6 +1,6 @@
 import { POSTS_PER_PAGE } from "@charcha/contract";
 import { queryOptions } from "@tanstack/react-query";
-import { queryClient } from "@shared/libs/queryClient";
+import { FRESH_FOR, queryClient } from "@shared/libs/queryClient";
 import { topicKeys } from "./topicKeys";
 import { fetchPosts } from "./topicRequests";
 
@@ -11,7 +11,7 @@ export const pageQuery = (topicId, page) =>
   queryOptions({
     queryKey: topicKeys.page(topicId, page),
     queryFn: ({ signal }) => fetchPosts(topicId, { page }, signal),
-    staleTime: ({ state }) => (isFull(state.data) ? 30_000 : 3000),
+    staleTime: ({ state }) => (isFull(state.data) ? FRESH_FOR : 3000),
   });
 
 /** The pages of a thread that are on the device, the most recently fetched first. */

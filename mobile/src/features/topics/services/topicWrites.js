@@ -13,10 +13,9 @@ import {
   sendWatchLevel,
 } from "./topicRequests";
 
-/** Lists that lie beneath an open topic can wait: they fetch again when the member comes back to them. */
-export function refreshLists({ isUrgent } = {}) {
+export function refreshLists() {
   for (const queryKey of [topicKeys.lists, FED_BY_FOLLOWS]) {
-    queryClient.invalidateQueries({ queryKey, refetchType: isUrgent ? "active" : "none" });
+    queryClient.invalidateQueries({ queryKey });
   }
 }
 
@@ -64,6 +63,6 @@ export const setWatchLevel = (id, watchLevel) =>
 
 export const markForumRead = (forumId) =>
   sendForumRead(forumId).then(() => {
-    refreshLists({ isUrgent: true });
+    refreshLists();
     showToast("Marked all topics read");
   }, showError);

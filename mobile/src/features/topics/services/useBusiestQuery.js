@@ -1,6 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
+import { useFocusedQuery } from "@shared/hooks/useFocusedQuery";
 import { topicKeys } from "./topicKeys";
 import { fetchBusiest } from "./topicRequests";
 
 export const useBusiestQuery = () =>
-  useQuery({ queryKey: topicKeys.list("busiest"), queryFn: ({ signal }) => fetchBusiest(signal) });
+  useFocusedQuery({
+    queryKey: topicKeys.list("busiest"),
+    queryFn: ({ signal }) => fetchBusiest(signal),
+  });

@@ -14,7 +14,7 @@ export const richTextStyles = (colors) => ({
   classesStyles: {
     post: sized("post"),
     article: sized("article"),
-    mention: { textDecorationLine: "none" },
+    mention: { ...bold, textDecorationLine: "none" },
   },
   tagsStyles: {
     p: spaced,

@@ -11,7 +11,6 @@ import IconButton from "@shared/components/IconButton";
 import PagedList from "@shared/components/PagedList";
 import Screen from "@shared/components/Screen";
 import TabStrip from "@shared/components/TabStrip";
-import { useRefetchOnFocus } from "@shared/hooks/useRefetchOnFocus";
 import { openScreen } from "@shared/libs/navigation";
 import { gateAccountWrite, gateWrite } from "@shared/libs/writeGate";
 import { useViewer } from "@shared/store/sessionStore";
@@ -38,7 +37,6 @@ export default function ForumScreen({ route }) {
   const topics = useTopicsQuery(id, sort);
   const isMember = Boolean(useViewer());
   const forum = forumQuery.data;
-  useRefetchOnFocus(forumQuery);
 
   const startTopic = () =>
     gateWrite("start a topic", () => openScreen("NewTopic", { forumId: id }));

@@ -1,12 +1,10 @@
 import { TopicRow, useBusiestQuery } from "@features/topics";
 import SectionTitle from "@shared/components/SectionTitle";
-import { useRefetchOnFocus } from "@shared/hooks/useRefetchOnFocus";
 
 const SHOWN = 3;
 
 export default function BusyNow() {
   const query = useBusiestQuery();
-  useRefetchOnFocus(query);
 
   const topics = query.data?.items.slice(0, SHOWN) ?? [];
   if (topics.length === 0) return null;

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import Button from "@shared/components/Button";
 import SectionTitle from "@shared/components/SectionTitle";
-import { useRefetchOnFocus } from "@shared/hooks/useRefetchOnFocus";
 import { useViewer } from "@shared/store/sessionStore";
 import { useFollowedForumsQuery } from "../../../services/useFollowedForumsQuery";
 import ForumRow from "./ForumRow";
@@ -11,7 +10,6 @@ const SHOWN_AT_FIRST = 5;
 export default function FollowedForums() {
   const query = useFollowedForumsQuery({ enabled: Boolean(useViewer()) });
   const [isExpanded, setIsExpanded] = useState(false);
-  useRefetchOnFocus(query);
 
   const forums = query.data?.items ?? [];
   if (forums.length === 0) return null;
