@@ -14,10 +14,25 @@ test.beforeAll(async () => {
 test.afterAll(() => server.stop());
 
 /** By who opens them, each screen's path and some words that show once it has loaded. */
-const screensOf = ({ thread, post47, article, forum }) => ({
+const screensOf = ({ thread, poll, post47, article, forum }) => ({
   guest: [
     ["/", article.title],
     ["/sign-in", "Password"],
+  ],
+  member: [
+    ["/forums", "Your forums"],
+    ["/notifications", /replied in/],
+    [poll.targetPath, /choose one/],
+    ["/settings/profile", "Display name"],
+    ["/settings/blocks", /haven't blocked/],
+    ["/settings/delete", /can't be undone/],
+  ],
+  moderator: [
+    ["/moderation", /reports?$/],
+    [`/moderation/post/${post47.id}?postId=${post47.id}`, "Hide post"],
+    [`/moderation/member/${post47.author.id}`, "Latest posts"],
+    [`/moderation/member/${post47.author.id}/suspend`, "1 week"],
+    [`/moderation/topic/${thread.id}/move`, forum.name],
   ],
   editor: [
     ["/news", article.title],

@@ -26,6 +26,7 @@ export async function addSample({ site, app }) {
   return {
     accounts,
     thread,
+    poll: topics.find(({ pollId }) => pollId),
     post47: secondPage.find(({ position }) => position === 47),
     article: highlights.find(({ type }) => type === "article"),
     forum: (await guest.get(`/forums/${thread.forumId}`)).body,

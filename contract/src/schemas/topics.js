@@ -39,7 +39,12 @@ export const topicInput = z.object({
   poll: pollInput.nullish(),
 });
 
-export const replyInput = z.object({ body: postBody, quotePostId: id.nullish() });
+export const replyInput = z.object({
+  body: postBody,
+  quotePostId: id.nullish(),
+  /** The post that this answers without quoting it. Its author is notified. */
+  replyToPostId: id.nullish(),
+});
 
 export const topicChanges = z
   .object({ title: topicInput.shape.title, spoiler: z.boolean() })

@@ -1,4 +1,5 @@
 import { EventEmitter } from "node:events";
+import { Platform } from "react-native";
 import { device } from "./device";
 
 const events = new EventEmitter();
@@ -9,7 +10,12 @@ function listen(event, listener) {
 }
 
 const permission = () => ({
-  status: device.push.permission,
+  // As on a new Android 13 install.
+  status:
+    Platform.OS === "android"
+      ? device.push.permission.replace("undetermined", "denied")
+      : device.push.permission,
+  canAskAgain: true,
   granted: device.push.permission === "granted",
 });
 

@@ -40,7 +40,7 @@ export async function openSite({ settings, features, log }) {
     tidyDatabase: database.tidy,
     close: database.close,
   };
-  site.write = createWriter(site, { peers: database.peers, deliver });
+  site.write = createWriter(site, { database, deliver });
 
   try {
     await database.peers.listen({

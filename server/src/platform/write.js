@@ -5,13 +5,13 @@
  *   tx.drop(...tags)      forgets cached answers: here before the write returns, and in other processes
  *   tx.emit(event, ids)   is heard on `site.events` in every process, once the write has committed
  */
-export function createWriter(site, { peers, deliver }) {
+export function createWriter(site, { database, deliver }) {
   return async function write(work) {
     const drops = new Set();
     const emitted = [];
     const messages = () => [...[...drops].map((drop) => ({ drop })), ...emitted];
 
-    const result = await site.db.transaction().execute(async (db) => {
+    const result = await database.transaction(async (db) => {
       const tx = {
         ...site,
         db,
@@ -22,7 +22,7 @@ export function createWriter(site, { peers, deliver }) {
         emit: (event, ids) => emitted.push({ event, ids }),
       };
       const outcome = await work(tx);
-      if (drops.size + emitted.length > 0) await peers.tell(db, messages());
+      if (drops.size + emitted.length > 0) await database.peers.tell(db, messages());
       return outcome;
     });
 

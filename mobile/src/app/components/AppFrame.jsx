@@ -6,6 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 import { useAccountSync } from "@features/account";
 import { useAppearanceSync } from "@features/settings";
 import { useIsOnline } from "@shared/store/connectionStore";
+import { useOverlayStore } from "@shared/store/overlayStore";
 import { useTheme } from "@shared/theme/palette";
 import DialogHost from "./DialogHost";
 import MenuHost from "./MenuHost";
@@ -17,6 +18,7 @@ export default function AppFrame({ children }) {
   const { scheme, colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const isCovered = useOverlayStore(({ menu, dialog }) => Boolean(menu || dialog));
   useAccountSync();
   useAppearanceSync();
 
@@ -27,7 +29,10 @@ export default function AppFrame({ children }) {
   return (
     <View testID="app-frame" className="flex-1 items-center bg-background">
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <View className="w-full max-w-column flex-1">
+      <View
+        className="w-full max-w-column flex-1"
+        importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
+      >
         {!isOnline && <OfflineBanner />}
         {/* The banner has already cleared the status bar. */}
         <SafeAreaInsetsContext value={isOnline ? insets : { ...insets, top: 0 }}>

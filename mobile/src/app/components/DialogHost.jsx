@@ -4,19 +4,29 @@ import Button from "@shared/components/Button";
 import Field from "@shared/components/Field";
 import Input from "@shared/components/Input";
 import Typography from "@shared/components/Typography";
+import { messageOf } from "@shared/libs/ApiError";
 import { useOverlayStore } from "@shared/store/overlayStore";
 import Overlay from "./Overlay";
 
-function Dialog({ title, message, field, confirmLabel, declineLabel = "Cancel", answer }) {
+function Dialog({ title, message, field, confirmLabel, declineLabel = "Cancel", send, answer }) {
   const { rule, initialValue = "", ...input } = field ?? {};
   const [text, setText] = useState(initialValue);
   const [problem, setProblem] = useState(null);
 
-  function confirm() {
+  const [isSending, setIsSending] = useState(false);
+
+  async function confirm() {
     if (!field) return answer(true);
     const { data, error } = rule.safeParse(text);
-    if (error) setProblem(error.issues[0].message);
-    else answer(data);
+    if (error) return setProblem(error.issues[0].message);
+    setIsSending(true);
+    try {
+      await send?.(data);
+      answer(data);
+    } catch (failure) {
+      setProblem(messageOf(failure));
+      setIsSending(false);
+    }
   }
 
   return (
@@ -49,7 +59,7 @@ function Dialog({ title, message, field, confirmLabel, declineLabel = "Cancel", 
             onPress={() => answer(false)}
             className="flex-1"
           />
-          <Button title={confirmLabel} onPress={confirm} className="flex-1" />
+          <Button title={confirmLabel} isBusy={isSending} onPress={confirm} className="flex-1" />
         </View>
       </View>
     </Overlay>

@@ -6,8 +6,7 @@ import { resumeSignUp } from "@features/account";
 import { usePush } from "@features/notifications";
 import { navigator } from "@shared/libs/navigation";
 import { useTheme } from "@shared/theme/palette";
-import CrashGuard from "./components/CrashGuard";
-import RoleOnly from "./components/RoleOnly";
+import ScreenGuard from "./components/ScreenGuard";
 import { linking } from "./linking";
 import { SCREENS } from "./screens";
 import Tabs from "./Tabs";
@@ -17,10 +16,9 @@ const Stack = createNativeStackNavigator();
 const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 const TASK_OPTIONS = { animation: "slide_from_bottom" };
 
-function guardScreen({ route, children }) {
-  const role = SCREENS.find(({ name }) => name === route.name)?.role;
-  return <CrashGuard>{role ? <RoleOnly role={role}>{children}</RoleOnly> : children}</CrashGuard>;
-}
+const guardScreen = ({ route, children }) => (
+  <ScreenGuard name={route.name}>{children}</ScreenGuard>
+);
 
 export default function RootStack() {
   const { scheme, colors } = useTheme();

@@ -1,5 +1,5 @@
 import { MESSAGES } from "@charcha/contract";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor, within } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import {
   device,
@@ -10,6 +10,7 @@ import {
   standIn,
   tap,
   tapInTray,
+  write,
   writeReply,
 } from "../../../testing";
 import { createLocalPushGateway } from "./libs/localPushGateway";
@@ -154,4 +155,21 @@ test("the local gateway delivers a test payload, and a tap on it, to its listene
   const [, tapIt] = present.mock.calls[0];
   tapIt();
   expect(opened).toHaveBeenCalledWith(payload);
+});
+
+test("Reply on a post reaches its author as a reply, even with mentions turned off", async () => {
+  await standIn.call(member, "PATCH /me/settings", { notifyMentions: false });
+  await standIn.reply({ by: member, topicId: topic.id });
+  await launch({ at: topic.targetPath, as: await standIn.person() });
+
+  await userEvent.press(
+    within(await screen.findByLabelText("Post 2")).getByRole("button", { name: "Reply" }),
+  );
+  await write("Your reply", "Quite right");
+  await tap("Send");
+
+  await highlighted(3);
+  expect((await standIn.call(member, "GET /notifications")).items).toMatchObject([
+    { kind: "reply" },
+  ]);
 });

@@ -1,6 +1,16 @@
 import { screen, userEvent, waitFor, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { fill, find, launch, see, seeGone, standIn, tap } from "../../../testing";
+import {
+  fill,
+  find,
+  goOffline,
+  launch,
+  see,
+  seeGone,
+  standIn,
+  tap,
+  writeReply,
+} from "../../../testing";
 
 let member;
 let topic;
@@ -143,4 +153,30 @@ test("a name opens its member's profile, and a member renames themselves", async
   await tap("Save");
 
   expect(await find("heading", "रिया शर्मा")).toBeVisible();
+});
+
+test("a reply from far back leaves the reader where they were", async () => {
+  await addReplies(40);
+  await launch({ at: topic.targetPath, as: member });
+  await waitFor(async () => expect(await unreadCount()).toBeLessThan(40));
+
+  await writeReply("Still catching up");
+  await tap("Send");
+
+  await see("Posted as #41. Tap to go there.");
+  expect(await see("Thought 2")).toBeVisible();
+  expect(await unreadCount()).toBeGreaterThan(20);
+});
+
+test("offline, a jump to a page that is not on the device keeps the thread on screen", async () => {
+  await addReplies(62);
+  await launch({ at: topic.targetPath, as: member });
+  await see("Thought 2");
+  await goOffline();
+
+  await tap("Page 1 of 3");
+  await tap("Page 3, the latest");
+
+  await see(/isn't on your device yet/);
+  expect(screen.getByText("Thought 2")).toBeVisible();
 });

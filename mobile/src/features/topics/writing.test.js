@@ -1,14 +1,16 @@
 import { MESSAGES } from "@charcha/contract";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 import { endOfDay } from "date-fns/endOfDay";
 import {
+  device,
   fill,
   find,
   launch,
   restart,
   see,
   seeInDraft,
+  signIn,
   standIn,
   tap,
   write,
@@ -70,6 +72,35 @@ describe("a reply", () => {
 
     expect(await sentPost()).toHaveTextContent(/Only once/);
     expect(await posts()).toHaveLength(2);
+  });
+
+  test("that succeeds behind a second composer is not posted again from there", async () => {
+    await writeReply("Just the once");
+    await standIn.fail(`POST /topics/${topic.id}/posts`, "late");
+    await tap("Send");
+    await tap("Close");
+    await tap("Keep draft");
+    await tap("Finish your reply…");
+    await screen.findByLabelText("Your reply");
+    await standIn.release();
+    await waitFor(() =>
+      expect(device.storage.get("charcha.drafts")).not.toContain("Just the once"),
+    );
+
+    await tap("Send");
+
+    await sentPost();
+    expect(await posts()).toHaveLength(2);
+  });
+
+  test("is not left for another member who signs in over it", async () => {
+    await writeReply("My secret theory");
+    await standIn.call(member, "POST /auth/logout");
+
+    await signIn(await standIn.person());
+
+    expect(await screen.findByLabelText("Your reply")).toHaveAccessibilityValue({ text: /^$/ });
+    expect(device.storage.get("charcha.drafts")).not.toContain("secret");
   });
 
   test("that comes too soon shows the wait, and is kept", async () => {

@@ -1,7 +1,9 @@
+import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
 import { View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import ErrorText from "./ErrorText";
 import IconButton from "./IconButton";
-import X from "lucide-react-native/icons/x";
 import KeyboardRoom from "./KeyboardRoom";
 import OfflineWriteNote from "./OfflineWriteNote";
 import Screen from "./Screen";
@@ -10,6 +12,11 @@ import Typography from "./Typography";
 
 /** The frame of a screen for writing, around a form from `useDraftForm`. */
 export default function Composer({ title, sendTitle, form, children }) {
+  // What was typed during a send would be lost with the draft.
+  useEffect(() => {
+    if (form.isSubmitting) KeyboardController.dismiss();
+  }, [form.isSubmitting]);
+
   return (
     <Screen>
       <KeyboardRoom>
@@ -28,7 +35,9 @@ export default function Composer({ title, sendTitle, form, children }) {
         </View>
         <OfflineWriteNote className="px-5 py-2" />
         <ErrorText message={form.failure} className="px-5 py-2" />
-        {children}
+        <View className="flex-1" style={{ pointerEvents: form.isSubmitting ? "none" : "auto" }}>
+          {children}
+        </View>
       </KeyboardRoom>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { itemTypeOf } from "@charcha/contract";
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { keyOfItem } from "@shared/hooks/usePagedQuery";
 import { usePullToRefresh } from "@shared/hooks/usePullToRefresh";
@@ -20,14 +20,16 @@ export default function PagedList({ query, skeleton, empty, header, clearance = 
   const items = hasContent(query) ? query.data.items : [];
 
   const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
-  const loadMore = () => hasNextPage && fetchNextPage({ cancelRefetch: false });
+  // Remembered, because the end can be reached while a refresh is in the way of the next page.
+  const [endReachedAt, setEndReachedAt] = useState(null);
+  const loadMore = () => (isFetchNextPageError ? fetchNextPage() : setEndReachedAt(items.length));
 
-  // A page can lose all its items to removals; the list then has no new end to reach.
-  const isStalled =
-    query.data?.endsOnEmptyPage && hasNextPage && !isFetching && !isFetchNextPageError;
+  // A page can also lose all its items to removals, and leave the list no new end to reach.
+  const wantsMore = endReachedAt === items.length || query.data?.endsOnEmptyPage;
+  const isDue = wantsMore && hasNextPage && !isFetching && !isFetchNextPageError;
   useEffect(() => {
-    if (isStalled) fetchNextPage();
-  }, [isStalled, fetchNextPage]);
+    if (isDue) fetchNextPage({ cancelRefetch: false });
+  }, [isDue, fetchNextPage]);
 
   return (
     <FlashList

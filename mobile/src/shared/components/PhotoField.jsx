@@ -33,7 +33,7 @@ export default function PhotoField({ control, name, label, aspectRatio, previewC
           onPress={() => upload.start("photo", ({ id }) => field.onChange(id))}
         />
       )}
-      <UploadProgress progress={upload.progress} />
+      <UploadProgress upload={upload} />
     </Field>
   );
 }

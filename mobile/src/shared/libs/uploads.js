@@ -27,12 +27,13 @@ export async function pickMedia(kind) {
   return assets?.[0] ?? null;
 }
 
-export async function uploadMedia(kind, asset, onProgress) {
+export async function uploadMedia(kind, asset, { onProgress, signal }) {
   const form = new FormData();
   form.append("file", await toFilePart(kind === "video" ? asset : await shrink(asset)));
   return http.post("/media", form, {
     headers: { "content-type": "multipart/form-data" },
     timeout: UPLOAD_TIMEOUT,
+    signal,
     onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
   });
 }

@@ -10,6 +10,7 @@ export const closeMenu = () => useOverlayStore.setState({ menu: null });
 
 /**
  * Asks a question: `{ title, message, confirmLabel, declineLabel, field: { label, rule, initialValue, …input props } }`.
+ * With `send(value)`, the dialog stays open, with the reason, until that succeeds.
  * Resolves to the field's value or true when confirmed, false when declined, and null when dismissed.
  */
 export const ask = (question) =>

@@ -2,11 +2,11 @@ import { schemas, SOCKET_SIGNED_OUT } from "#contract";
 import { identify } from "#features/accounts";
 import { loadNotifications } from "#features/notifications";
 import { createRooms } from "./rooms.js";
+import { send } from "./send.js";
 
 const MAX_SOCKETS_PER_MEMBER = 20;
 const MAX_SOCKETS_PER_GUEST_ADDRESS = 1000;
 const MAX_MESSAGES_PER_BEAT = 200;
-const MAX_UNSENT_BYTES = 256 * 1024;
 
 const POLICY_VIOLATION = 1008;
 const RECONNECT = 1012;
@@ -19,16 +19,6 @@ const EVERYONE = "everyone";
 const EVERY_TOPIC = "every topic";
 const topicRoom = (id) => `topic:${id}`;
 const memberRoom = (id) => `member:${id}`;
-
-function send(connections, message) {
-  // Encoded once, however many will hear it.
-  const bytes = Buffer.from(JSON.stringify(message));
-  for (const { socket } of connections) {
-    // A client that has stopped reading is dropped. It catches up by REST when it returns.
-    if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
-    else socket.send(bytes, { binary: false });
-  }
-}
 
 function readViewMessage(data) {
   try {
@@ -82,7 +72,7 @@ function createHub(site) {
     connection.topicRooms = topicRooms;
   }
 
-  function accept(socket, { viewer, token, address }) {
+  function accept(socket, { viewer, token, address, wire }) {
     const ownRoom = viewer ? memberRoom(viewer.id) : `guests:${address}`;
     if (
       rooms.in(ownRoom).length >= (viewer ? MAX_SOCKETS_PER_MEMBER : MAX_SOCKETS_PER_GUEST_ADDRESS)
@@ -90,7 +80,7 @@ function createHub(site) {
       return socket.close(TOO_MANY);
     }
 
-    const connection = { socket, token, topicRooms: [], isAlive: true, messageCount: 0 };
+    const connection = { socket, wire, token, topicRooms: [], isAlive: true, messageCount: 0 };
     [EVERYONE, ownRoom].forEach((room) => rooms.join(room, connection));
     view(connection, [EVERY_TOPIC]);
     // The sign-in may have ended between the request's check and now.

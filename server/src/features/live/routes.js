@@ -12,6 +12,7 @@ export const routes = [
         viewer: request.viewer,
         token: socketToken(request),
         address: request.ip,
+        wire: request.socket,
       }),
     handle() {
       throw invalid("Connect to this address with a WebSocket.");

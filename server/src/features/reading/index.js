@@ -9,6 +9,6 @@ async function forgetUser(tx, userId) {
 
 export const reading = { routes, marks: unreadMarks, forgetUser };
 
-export { findResumePost, markRead } from "./positions.js";
+export { findResumePost, markOwnPostRead, markRead } from "./positions.js";
 export { unreadPosts } from "./unread.js";
 export { loadWatchers, loadWatchLevel } from "./watches.js";

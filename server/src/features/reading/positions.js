@@ -16,6 +16,14 @@ export async function markRead(site, userId, topicId, position) {
   found(rows[0], "topic");
 }
 
+/** A member's own post is read, but moves their place only if they had caught up, or had no place. */
+export const markOwnPostRead = (tx, userId, topicId, position) =>
+  sql`
+    insert into topic_reads (user_id, topic_id, position) values (${userId}, ${topicId}, ${position})
+    ${NEVER_BACKWARDS} where not exists (
+      select from posts where topic_id = excluded.topic_id and not hidden
+        and position > topic_reads.position and position < excluded.position)`.execute(tx.db);
+
 export async function markForumRead(tx, viewer, forumId) {
   await tx.items.card(tx, { type: "forum", id: forumId }, viewer);
   await sql`

@@ -52,6 +52,18 @@ test("after a forum is marked read only later replies are unread, in an old topi
   assert.equal(await unreadIn(fan, id), 1);
 });
 
+test("replying from far back keeps the member's place, and replying when caught up moves it", async () => {
+  const { id } = await topic({ by });
+  const fan = await person();
+  await readUpTo(fan, id, 1);
+  await reply({ by: fan, topicId: id });
+  assert.equal(await unreadIn(fan, id), 0);
+
+  const missed = await reply({ by, topicId: id });
+  await reply({ by: fan, topicId: id });
+  assert.equal((await fan.get(`/topics/${id}/posts?resume=true`)).body.resumePostId, missed.id);
+});
+
 test("Top lists the longest topics first", async () => {
   const { id, forumId } = await topic({ by });
   await reply({ by, topicId: id });

@@ -1,5 +1,6 @@
 import { isNewcomer, MESSAGES, NEWCOMER_LIMITS } from "#contract";
 import { replaceUses } from "#features/media";
+import { loadWatchers } from "#features/reading";
 import { HOUR, MINUTE } from "#platform/clock.js";
 import { notFound, Refusal } from "#platform/errors.js";
 import { takeTurn } from "#platform/rateLimits.js";
@@ -74,7 +75,8 @@ export async function editPost(tx, author, id, { body }) {
     .where("id", "=", id)
     .execute();
   await replaceUses(tx, { type: "post", id }, mediaIds);
-  await notifyOfPost(tx, post, { mentionedIds });
+  const { mutedIds } = await loadWatchers(tx, topic.id);
+  await notifyOfPost(tx, post, { mentionedIds, mutedIds });
   announcePostChange(tx, topic, post);
 }
 

@@ -2,7 +2,6 @@ import { isNewcomer, measureRichText, MESSAGES, NEWCOMER_LIMITS } from "#contrac
 import { loadUsableUploads } from "#features/media";
 import { findByUsernames } from "#features/members";
 import { notifyOfItem } from "#features/notifications";
-import { loadWatchers } from "#features/reading";
 import { Refusal } from "#platform/errors.js";
 import { cleanRichText } from "#platform/richText/index.js";
 
@@ -32,18 +31,13 @@ export async function preparePost(tx, author, body) {
   };
 }
 
-/**
- * Tells those whom a post mentions. When it is a new reply, `answeredIds` are the members that it
- * answers, and they and the topic's watchers are told too. Whoever has muted the topic hears nothing.
- */
-export async function notifyOfPost(tx, { id, topicId, authorId }, { mentionedIds, answeredIds }) {
-  if (mentionedIds.length === 0 && !answeredIds) return;
-  const { watchingIds, mutedIds } = await loadWatchers(tx, topicId);
+/** Tells those whom a post mentions or answers, except whoever has muted its topic. */
+export function notifyOfPost(tx, post, { mentionedIds, repliedIds = [], mutedIds }) {
   const unmuted = (ids) => ids.filter((userId) => !mutedIds.includes(userId));
-  await notifyOfItem(tx, {
-    item: { type: "post", id },
-    actorId: authorId,
+  return notifyOfItem(tx, {
+    item: { type: "post", id: post.id },
+    actorId: post.authorId,
     mentionedIds: unmuted(mentionedIds),
-    repliedIds: answeredIds ? [...unmuted(answeredIds), ...watchingIds] : [],
+    repliedIds: unmuted(repliedIds),
   });
 }

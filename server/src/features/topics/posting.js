@@ -3,9 +3,10 @@ import { describeWait, MESSAGES } from "#contract";
 import { recordActivity } from "#features/feed";
 import { countTopic } from "#features/forums";
 import { recordUses } from "#features/media";
-import { markRead } from "#features/reading";
+import { loadWatchers, markOwnPostRead } from "#features/reading";
 import { HOUR, SECOND } from "#platform/clock.js";
-import { plus } from "#platform/database/sql.js";
+import { together } from "#platform/database/queries.js";
+import { isAnyOf, plus } from "#platform/database/sql.js";
 import { found, invalid, Refusal } from "#platform/errors.js";
 import { takeTurn } from "#platform/rateLimits.js";
 import { dropTopic } from "./cacheTags.js";
@@ -53,52 +54,58 @@ async function advanceTopic(tx, topicId, author) {
   return topic;
 }
 
-async function findQuotedAuthor(tx, topicId, quotePostId) {
-  const quoted = await tx.db
+/** The authors of the posts that a reply quotes and answers. Only a quote must still be there. */
+async function findAnswered(tx, topicId, { quotePostId, replyToPostId }) {
+  const ids = [quotePostId, replyToPostId].filter(Boolean);
+  if (ids.length === 0) return [];
+  const posts = await tx.db
     .selectFrom("posts")
-    .select("authorId")
-    .where((row) => row.and({ id: quotePostId, topicId, hidden: false }))
-    .executeTakeFirst();
-  if (!quoted)
+    .select(["id", "authorId"])
+    .where(isAnyOf("id", ids))
+    .where((row) => row.and({ topicId, hidden: false }))
+    .execute();
+  if (quotePostId && !posts.some(({ id }) => id === quotePostId)) {
     throw invalid("The post that you quoted is not in this topic any more.", "quotePostId");
-  return quoted.authorId;
+  }
+  return posts.map(({ authorId }) => authorId);
 }
 
-/** Adds a post to a topic and returns its id. */
-export async function addPost(tx, author, topicId, { body, quotePostId }) {
-  const { columns, mediaIds, mentionedIds } = await preparePost(tx, author, body);
-  const topic = await advanceTopic(tx, topicId, author);
-  const quotedIds = quotePostId ? [await findQuotedAuthor(tx, topicId, quotePostId)] : [];
-  if (topic.slowSeconds > 0 && author.role !== "moderator")
-    await takeTurn(tx, slowModeOf(topic), author.id);
-  await takeTurn(tx, POSTING_LIMIT, author.id);
-
-  const position = topic.lastPosition;
-  const post = await tx.db
+const insertPost = (tx, values) =>
+  tx.db
     .insertInto("posts")
-    .values({
-      topicId,
-      position,
-      authorId: author.id,
-      ...columns,
-      quotePostId,
-      createdAt: tx.clock.now(),
-    })
+    .values({ ...values, createdAt: tx.clock.now() })
     .returning(["id", "topicId", "authorId"])
     .executeTakeFirst();
-  await recordUses(tx, { type: "post", id: post.id }, mediaIds);
-  await markRead(tx, author.id, topicId, position);
 
+/** Adds a post to a topic and returns its id. */
+export async function addPost(tx, author, topicId, { body, quotePostId, replyToPostId }) {
+  const { columns, mediaIds, mentionedIds } = await preparePost(tx, author, body);
+  const [topic, answeredIds, { watchingIds, mutedIds }] = await together([
+    advanceTopic(tx, topicId, author),
+    findAnswered(tx, topicId, { quotePostId, replyToPostId }),
+    loadWatchers(tx, topicId),
+  ]);
+  if (topic.slowSeconds > 0 && author.role !== "moderator")
+    await takeTurn(tx, slowModeOf(topic), author.id);
+
+  const position = topic.lastPosition;
   const isReply = position > 1;
   const sources = [
     { type: "forum", id: topic.forumId },
     ...(isReply ? [] : [{ type: "user", id: author.id }]),
   ];
-  await recordActivity(tx, { type: "topic", id: topicId }, sources);
-  await notifyOfPost(tx, post, {
-    mentionedIds,
-    answeredIds: isReply && [topic.authorId, ...quotedIds],
-  });
+  const [, post] = await together([
+    takeTurn(tx, POSTING_LIMIT, author.id),
+    insertPost(tx, { topicId, position, authorId: author.id, ...columns, quotePostId }),
+    markOwnPostRead(tx, author.id, topicId, position),
+    recordActivity(tx, { type: "topic", id: topicId }, sources),
+  ]);
+
+  const repliedIds = isReply ? [topic.authorId, ...answeredIds, ...watchingIds] : [];
+  await together([
+    recordUses(tx, { type: "post", id: post.id }, mediaIds),
+    notifyOfPost(tx, post, { mentionedIds, repliedIds, mutedIds }),
+  ]);
 
   dropTopic(tx, topic);
   tx.emit("post.new", { topicId, postId: post.id, position });

@@ -5,6 +5,7 @@ export const isRunning = (worker) => worker.threadId !== -1;
 /** Lets the `pg` driver talk to the embedded database's thread as it would to a server. */
 export class WorkerSocket extends Duplex {
   #worker;
+  #unsent = [];
   #receive = (bytes) => this.push(Buffer.from(bytes.buffer));
   #lose = () => this.destroy(new Error("The embedded database has stopped"));
 
@@ -24,11 +25,15 @@ export class WorkerSocket extends Duplex {
   unref() {}
   _read() {}
 
+  // Waking the thread costs more than most statements, so all that one tick writes crosses together.
   _writev(writes, done) {
-    // Copied out of Node's shared buffer pool, so that only these bytes cross the thread.
-    this.#worker.postMessage(new Uint8Array(Buffer.concat(writes.map(({ chunk }) => chunk))));
+    if (this.#unsent.length === 0) process.nextTick(this.#flush);
+    this.#unsent.push(...writes.map(({ chunk }) => chunk));
     done();
   }
+
+  // Copied out of Node's shared buffer pool, so that only these bytes cross the thread.
+  #flush = () => this.#worker.postMessage(new Uint8Array(Buffer.concat(this.#unsent.splice(0))));
 
   _final(done) {
     done();

@@ -1,6 +1,6 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import { startEmbeddedEngine, startMemoryEngine } from "./embedded.js";
 import { createPool } from "./pool.js";
+import { inTransaction, queriesOn } from "./queries.js";
 import { connectServerEngine } from "./server.js";
 
 function startEngine({ databaseUrl, dataDir, inMemory }) {
@@ -11,17 +11,16 @@ function startEngine({ databaseUrl, dataDir, inMemory }) {
 /** The only place that knows which engine runs. Both are driven by `pg`, so they answer alike. */
 export async function openDatabase(settings, log) {
   const engine = await startEngine(settings);
-  const db = new Kysely({
-    dialect: new PostgresDialect({ pool: createPool(engine.poolOptions, log) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const pool = createPool(engine.poolOptions, log);
+  const db = queriesOn(pool);
 
   return {
     db,
+    transaction: (work) => inTransaction(pool, work),
     peers: engine.peers,
     tidy: () => engine.tidy(db),
     async close() {
-      await db.destroy();
+      await pool.end();
       await engine.close();
     },
   };

@@ -6,10 +6,11 @@ import { openBareDatabase } from "#testing/databases.js";
 import { createTestStorage, NEEDS_EMBEDDED } from "#testing/testSite.js";
 import { OperatorError } from "../errors.js";
 import { migrate } from "./migrate.js";
+import { together } from "./queries.js";
 import { isDuplicate } from "./sql.js";
 
 const storage = await createTestStorage();
-const { db, query, close } = await openBareDatabase(storage.settings);
+const { db, query, transaction, close } = await openBareDatabase(storage.settings);
 after(() => close().then(storage.remove));
 
 await query(`
@@ -59,7 +60,7 @@ test("each query gets its own answer through thousands of errors", async () => {
 
 test("an error inside a transaction undoes all of it", async () => {
   for (const { code, statement } of FAILURES) {
-    const work = db.transaction().execute(async (tx) => {
+    const work = transaction(async (tx) => {
       await sql`insert into notes values (${2})`.execute(tx);
       await assert.rejects(statement.execute(tx), { code });
       await assertInStep(1, tx);
@@ -69,8 +70,26 @@ test("an error inside a transaction undoes all of it", async () => {
   }
 });
 
+test("statements sent together fail as the first that failed, and none of them stands", async () => {
+  for (const { code, statement } of FAILURES) {
+    const insert = (tx, id) => sql`insert into notes values (${id})`.execute(tx);
+    const work = transaction((tx) =>
+      together([insert(tx, 2), statement.execute(tx), insert(tx, 3)]),
+    );
+    await assert.rejects(work, { code });
+    assert.deepEqual(await query("select id from notes"), [{ id: 1 }]);
+  }
+});
+
+test("a swallowed error still fails its transaction, which then takes no more statements", async () => {
+  let ended;
+  const work = transaction((tx) => FAILURES[0].statement.execute((ended = tx)).catch(() => {}));
+  await assert.rejects(work, /had failed/);
+  await assert.rejects(sql`insert into notes values (2)`.execute(ended), /has ended/);
+});
+
 test("a commit that fails is reported", async () => {
-  const work = db.transaction().execute((tx) => sql`insert into late values (1), (1)`.execute(tx));
+  const work = transaction((tx) => sql`insert into late values (1), (1)`.execute(tx));
   await assert.rejects(work, (error) => isDuplicate(error, "late_id_key"));
   assert.deepEqual(await query("select id from late"), []);
 });

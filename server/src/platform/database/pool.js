@@ -45,6 +45,7 @@ export function createPool(options, log) {
     ...options,
     types,
     Client: PreparingClient,
+    pipeline: true,
     onConnect: (client) => client.query(PLANNER_SETTINGS),
     connectionTimeoutMillis: 15 * SECOND,
   });

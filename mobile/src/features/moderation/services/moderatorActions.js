@@ -37,15 +37,8 @@ const action = (label, icon, write) => ({
   onPress: () => gateWrite("moderate", () => write().then(refreshAll, showError)),
 });
 
-async function withReason({ title, message, confirmLabel }, write) {
-  const reason = await ask({
-    title,
-    message,
-    confirmLabel,
-    field: { label: "Reason", rule: schemas.reasonInput.shape.reason },
-  });
-  if (reason) await write(reason);
-}
+const withReason = (question, send) =>
+  ask({ ...question, field: { label: "Reason", rule: schemas.reasonInput.shape.reason }, send });
 
 /** Hides or restores a post or a topic: `{ type, id, hidden }`. */
 export function hidingAction(item) {

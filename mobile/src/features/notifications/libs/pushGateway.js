@@ -1,7 +1,10 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { createDeviceStore } from "@shared/store/deviceStore";
 
 const CHANNEL_ID = "conversations";
+
+const pushStore = createDeviceStore("push", { hasAsked: false });
 
 const isPushed = ({ request }) => request.trigger?.type === "push";
 
@@ -26,8 +29,10 @@ async function hasPermission(mayAsk) {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  if (granted || !mayAsk || status !== "undetermined") return granted;
+  // Android reports "denied" before it has ever asked, so we remember having asked ourselves.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !mayAsk || !canAskAgain || pushStore.getState().hasAsked) return granted;
+  pushStore.setState({ hasAsked: true });
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 

@@ -15,16 +15,18 @@ const OTHER_REASON = {
 };
 
 const report = (item, reason) =>
-  reason &&
-  sendReport(item, reason).then(
-    () => showToast("Thank you. A moderator will look at it."),
-    showError,
-  );
+  sendReport(item, reason).then(() => showToast("Thank you. A moderator will look at it."));
 
 const openReportSheet = (item) =>
   openMenu(`Why are you reporting this ${item.type}? Only moderators will know.`, [
-    ...REPORT_REASONS.map((reason) => ({ label: reason, onPress: () => report(item, reason) })),
-    { label: "Something else", onPress: async () => report(item, await ask(OTHER_REASON)) },
+    ...REPORT_REASONS.map((reason) => ({
+      label: reason,
+      onPress: () => report(item, reason).catch(showError),
+    })),
+    {
+      label: "Something else",
+      onPress: () => ask({ ...OTHER_REASON, send: (reason) => report(item, reason) }),
+    },
   ]);
 
 /** The menu action that reports any item. */

@@ -7,6 +7,11 @@ import { refreshLists } from "../services/topicWrites";
 
 const PAUSE = 1500;
 
+const furthestByTopic = new Map();
+
+/** How far the member has got in a topic that is open, if it is. */
+export const furthestSeenIn = (topicId) => furthestByTopic.get(topicId);
+
 /** Tells the server the furthest `position` that the member has seen: after a pause, on reconnecting, and on leaving. */
 export function useReadProgress(topicId, position) {
   const userId = useSessionStore(({ user }) => user?.id);
@@ -30,6 +35,11 @@ export function useReadProgress(topicId, position) {
     const timer = setTimeout(sendLatest.current, isFocused ? PAUSE : 0);
     return () => clearTimeout(timer);
   }, [topicId, position, userId, isOnline, isFocused]);
+
+  useEffect(() => {
+    furthestByTopic.set(topicId, position);
+    return () => void furthestByTopic.delete(topicId);
+  }, [topicId, position]);
 
   useEffect(() => () => void sendLatest.current(), []);
 }

@@ -1,4 +1,4 @@
-import { POSTS_PER_PAGE } from "@charcha/contract";
+import { pageOfPosition, POSTS_PER_PAGE } from "@charcha/contract";
 import { queryOptions } from "@tanstack/react-query";
 import { FRESH_FOR, queryClient } from "@shared/libs/queryClient";
 import { topicKeys } from "./topicKeys";
@@ -34,3 +34,22 @@ export async function fetchPageAt(topicId, place, signal) {
   queryClient.setQueryData(topicKeys.page(topicId, page), { items, page, pageCount });
   return answer;
 }
+
+export const isOnDevice = (topicId, { post, page }) =>
+  post
+    ? Boolean(findCachedPost(topicId, post))
+    : cachedPages(topicId).some((cached) => cached.page === page);
+
+/** Shows an edit without waiting for its page, so that a second edit starts from the first. */
+export function putPost(post) {
+  const replace = (page) =>
+    page && {
+      ...page,
+      items: page.items.map((old) => (old.id === post.id ? { ...old, ...post } : old)),
+    };
+  queryClient.setQueryData(topicKeys.page(post.topicId, pageOfPosition(post.position)), replace);
+}
+
+/** Fetches a page now. It fails, rather than waiting, when the server cannot be reached. */
+export const reloadPage = (topicId, page) =>
+  queryClient.fetchQuery({ ...pageQuery(topicId, page), staleTime: 0, retry: false });

@@ -2,6 +2,7 @@ import { FED_BY_FOLLOWS } from "@features/follows";
 import { offerNotifications } from "@features/notifications";
 import { queryClient } from "@shared/libs/queryClient";
 import { showError, showToast } from "@shared/libs/toast";
+import { putPost } from "./threadCache";
 import { topicKeys } from "./topicKeys";
 import {
   sendForumRead,
@@ -39,14 +40,16 @@ export async function reply(topicId, input, sendKey) {
   return post;
 }
 
-export const editPost = ({ id, topicId }, changes) =>
-  sendPostChanges(id, changes).then(() => refreshTopic(topicId));
+export async function editPost({ id, topicId }, changes) {
+  putPost(await sendPostChanges(id, changes));
+  refreshTopic(topicId);
+}
 
 export const deletePost = ({ id, topicId }) =>
   sendPostDeletion(id).then(() => refreshTopic(topicId), showError);
 
 export const changeTopic = (id, changes) =>
-  sendTopicChanges(id, changes).then(() => refreshTopic(id), showError);
+  sendTopicChanges(id, changes).then(() => refreshTopic(id));
 
 const WATCH_NOTES = {
   watching: "You'll hear of every reply.",

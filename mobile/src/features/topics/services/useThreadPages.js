@@ -1,7 +1,7 @@
 import { useQueries } from "@tanstack/react-query";
 import { useState } from "react";
 import { hasContent } from "@shared/utils/hasContent";
-import { isFull, pageQuery } from "./threadCache";
+import { isFull, pageQuery, reloadPage } from "./threadCache";
 
 /** How many of `queries`, from the first, hold a page that passes `test`. */
 function runLength(queries, test) {
@@ -43,9 +43,6 @@ export function useThreadPages(topicId, startPage, pageInView) {
     laterHasFailed: queries.at(-1).isError,
     loadEarlier: () => reach(queries[0], { first: Math.min(first, head.page - 1) }),
     loadLater: () => reach(queries.at(-1), { last: Math.max(last, tail.page + 1) }),
-    refresh: () =>
-      Promise.all(
-        queries.filter((_, place) => isWanted(numbers[place])).map(({ refetch }) => refetch()),
-      ),
+    refresh: () => Promise.all(numbers.filter(isWanted).map((page) => reloadPage(topicId, page))),
   };
 }

@@ -5,6 +5,13 @@ import { useSessionStore } from "@shared/store/sessionStore";
 import { cachedPages, fetchPageAt, findCachedPost } from "./threadCache";
 import { topicKeys } from "./topicKeys";
 
+// On a weak link, what is on the device is shown rather than waiting longer for the first unread post.
+const PATIENCE = 2500;
+
+const lastReadPage = (topicId) => ({ page: cachedPages(topicId)[0]?.page ?? 1 });
+
+const afterPatience = (start) => new Promise((resolve) => setTimeout(resolve, PATIENCE, start));
+
 /** The start, where the device can tell without asking. */
 function knownStart(topicId, { post, page }) {
   if (post) {
@@ -12,8 +19,7 @@ function knownStart(topicId, { post, page }) {
     return cached && { page: pageOfPosition(cached.position), postId: post };
   }
   if (page) return { page: Math.max(1, Number.parseInt(page, 10) || 1) };
-  if (!selectIsOnline(useConnectionStore.getState()))
-    return { page: cachedPages(topicId)[0]?.page ?? 1 };
+  if (!selectIsOnline(useConnectionStore.getState())) return lastReadPage(topicId);
   return useSessionStore.getState().user ? undefined : { page: 1 };
 }
 
@@ -33,6 +39,16 @@ async function fetchStart(topicId, place, signal) {
   }
 }
 
+async function findStart(topicId, place, signal) {
+  const known = knownStart(topicId, place);
+  if (known) return known;
+  const canFallBack = !place.post && cachedPages(topicId).length > 0;
+  return Promise.race([
+    fetchStart(topicId, place, signal),
+    ...(canFallBack ? [afterPatience(lastReadPage(topicId))] : []),
+  ]);
+}
+
 /**
  * Where a thread opens, as `{ page, postId, key }`: at `place.post`, at `place.page`, or else at the first
  * unread post. It is worked out once for each `visit`, so that nothing later can move the reader.
@@ -42,11 +58,10 @@ export function useThreadStartQuery(topicId, place, visit) {
   const keyed = (start) => start && { ...start, key: JSON.stringify(queryKey) };
   return useQuery({
     queryKey,
-    queryFn: async ({ signal }) =>
-      keyed(knownStart(topicId, place) ?? (await fetchStart(topicId, place, signal))),
+    queryFn: async ({ signal }) => keyed(await findStart(topicId, place, signal)),
     initialData: () => keyed(knownStart(topicId, place)),
     placeholderData: keepPreviousData,
-    staleTime: "static",
+    staleTime: ({ state }) => (state.data ? "static" : 0),
     gcTime: 0,
     meta: { isNeverKept: true },
   });

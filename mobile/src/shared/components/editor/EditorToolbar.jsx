@@ -70,7 +70,7 @@ export default function EditorToolbar({ selection, active, commands, isArticle }
 
   return (
     <View className="border-t border-line">
-      <UploadProgress progress={upload.progress} />
+      <UploadProgress upload={upload} />
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"

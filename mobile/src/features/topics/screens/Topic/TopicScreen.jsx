@@ -2,7 +2,10 @@ import { useCallback, useId, useState } from "react";
 import Header from "@shared/components/Header";
 import LoadState from "@shared/components/LoadState";
 import Screen from "@shared/components/Screen";
+import { showToast } from "@shared/libs/toast";
+import { useIsOnline } from "@shared/store/connectionStore";
 import { useLiveTopic } from "../../hooks/useLiveTopic";
+import { isOnDevice } from "../../services/threadCache";
 import { useThreadStartQuery } from "../../services/useThreadStartQuery";
 import { useTopicQuery } from "../../services/useTopicQuery";
 import Thread from "./components/Thread";
@@ -14,6 +17,7 @@ export default function TopicScreen({ navigation, route }) {
   const [jumpCount, setJumpCount] = useState(0);
   const topicQuery = useTopicQuery(id);
   const startQuery = useThreadStartQuery(id, { post, page }, [screenId, jumpCount]);
+  const isOnline = useIsOnline();
   useLiveTopic(id);
 
   const topic = topicQuery.error?.isRefusal ? undefined : topicQuery.data;
@@ -22,10 +26,12 @@ export default function TopicScreen({ navigation, route }) {
   // Counted, because a reader who has scrolled away may ask again for the place where they began.
   const jumpTo = useCallback(
     (place) => {
-      if (place.post === post && place.page === page) setJumpCount((count) => count + 1);
+      if (!isOnline && !isOnDevice(id, place))
+        showToast("That part of the thread isn't on your device yet.");
+      else if (place.post === post && place.page === page) setJumpCount((count) => count + 1);
       else navigation.setParams({ post: undefined, page: undefined, ...place });
     },
-    [navigation, post, page],
+    [navigation, id, post, page, isOnline],
   );
 
   return (

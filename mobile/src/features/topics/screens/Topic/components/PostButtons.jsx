@@ -35,7 +35,7 @@ export default function PostButtons({ post, canReply }) {
           <PostButton
             icon={Reply}
             text="Reply"
-            onPress={() => startReply(topicId, { to: author.username })}
+            onPress={() => startReply(topicId, { answer: id, to: author.username ?? undefined })}
           />
           <PostButton
             icon={Quote}

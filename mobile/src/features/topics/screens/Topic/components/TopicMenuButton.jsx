@@ -7,6 +7,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { topicActions } from "@features/moderation";
 import { reportAction } from "@features/safety";
 import IconButton from "@shared/components/IconButton";
+import { showError } from "@shared/libs/toast";
 import { gateAccountWrite, gateWrite } from "@shared/libs/writeGate";
 import { ask, openMenu } from "@shared/store/overlayStore";
 import { useViewer } from "@shared/store/sessionStore";
@@ -28,10 +29,14 @@ const watchActions = ({ id, watchLevel }) =>
       ),
   }));
 
-async function retitle({ id, title }) {
+function retitle({ id, title }) {
   const field = { label: "Title", initialValue: title, rule: schemas.topicInput.shape.title };
-  const chosen = await ask({ title: "Change the title", confirmLabel: "Save", field });
-  if (chosen) await changeTopic(id, { title: chosen });
+  ask({
+    title: "Change the title",
+    confirmLabel: "Save",
+    field,
+    send: (chosen) => changeTopic(id, { title: chosen }),
+  });
 }
 
 const ownActions = (topic) =>
@@ -40,7 +45,7 @@ const ownActions = (topic) =>
     {
       label: topic.spoiler ? "Remove spoiler flag" : "Flag as spoiler",
       icon: EyeOff,
-      write: () => changeTopic(topic.id, { spoiler: !topic.spoiler }),
+      write: () => changeTopic(topic.id, { spoiler: !topic.spoiler }).catch(showError),
     },
   ].map(
     ({ write, ...action }) =>
