@@ -156,3 +156,22 @@ test("a report reaches the queue, and the author is told why the post was hidden
     text(await openApp("/notifications", { as: troll }), "No phone numbers"),
   ).toBeVisible();
 });
+
+test("Back from a profile returns to the same place in the thread", async ({
+  community,
+  openApp,
+}) => {
+  const topic = await longTopic(community, 25);
+  const page = await openApp(topic.targetPath);
+  await post(page, 1).hover();
+  await page.mouse.wheel(0, 1200);
+  await expect(post(page, 13)).toBeInViewport({ ratio: 1 });
+  const before = await topOf(post(page, 13));
+
+  await post(page, 13).getByRole("link").click();
+  await expect(page.getByRole("tab", { name: "Replies" })).toBeVisible();
+  await page.goBack();
+
+  await expect(post(page, 13)).toBeInViewport();
+  await expect.poll(() => topOf(post(page, 13))).toBeCloseTo(before, -1);
+});

@@ -20,6 +20,11 @@
       #root {
         display: flex;
       }
+      /* React Navigation takes a covered screen out of the layout, and its list would lose its place. */
+      [aria-hidden="true"][style*="display: none"]:has(main) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

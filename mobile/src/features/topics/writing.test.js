@@ -99,7 +99,7 @@ describe("a reply", () => {
 
     await signIn(await standIn.person());
 
-    expect(await screen.findByLabelText("Your reply")).toHaveAccessibilityValue({ text: /^$/ });
+    expect((await screen.findByLabelText("Your reply")).props.accessibilityValue.text).toBe("");
     expect(device.storage.get("charcha.drafts")).not.toContain("secret");
   });
 
