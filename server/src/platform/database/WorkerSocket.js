@@ -25,9 +25,9 @@ export class WorkerSocket extends Duplex {
   unref() {}
   _read() {}
 
-  // Waking the thread costs more than most statements, so all that one tick writes crosses together.
+  // Waking the thread costs more than most statements, so all that one turn of the event loop writes crosses together.
   _writev(writes, done) {
-    if (this.#unsent.length === 0) process.nextTick(this.#flush);
+    if (this.#unsent.length === 0) setImmediate(this.#flush);
     this.#unsent.push(...writes.map(({ chunk }) => chunk));
     done();
   }

@@ -2,6 +2,7 @@ import { startEmbeddedEngine, startMemoryEngine } from "./embedded.js";
 import { createPool } from "./pool.js";
 import { inTransaction, queriesOn } from "./queries.js";
 import { connectServerEngine } from "./server.js";
+import { shareTurns } from "./sharedTurns.js";
 
 function startEngine({ databaseUrl, dataDir, inMemory }) {
   if (databaseUrl) return connectServerEngine(databaseUrl);
@@ -12,11 +13,14 @@ function startEngine({ databaseUrl, dataDir, inMemory }) {
 export async function openDatabase(settings, log) {
   const engine = await startEngine(settings);
   const pool = createPool(engine.poolOptions, log);
-  const db = queriesOn(pool);
+  const turns =
+    engine.poolOptions.max === 1 ? shareTurns(pool) : { ...pool, connectAlone: pool.connect };
+  const db = queriesOn(turns);
 
   return {
     db,
-    transaction: (work) => inTransaction(pool, work),
+    /** The only way to a transaction: Kysely's own would let other requests' statements into it. */
+    transaction: (work) => inTransaction(turns.connectAlone, work),
     peers: engine.peers,
     tidy: () => engine.tidy(db),
     async close() {

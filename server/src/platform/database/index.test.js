@@ -88,6 +88,21 @@ test("a swallowed error still fails its transaction, which then takes no more st
   await assert.rejects(sql`insert into notes values (2)`.execute(ended), /has ended/);
 });
 
+test("statements of other requests neither see a transaction's rows nor go with its rollback", async () => {
+  let reads;
+  const work = transaction(async (tx) => {
+    await sql`insert into notes values (2)`.execute(tx);
+    reads = Promise.all([
+      query("select id from notes where id = 2"),
+      query("insert into notes values (3)"),
+    ]);
+    throw new Error("Changed my mind");
+  });
+  await assert.rejects(work, /Changed my mind/);
+  assert.deepEqual((await reads)[0], []);
+  assert.deepEqual(await query("delete from notes where id > 1 returning id"), [{ id: 3 }]);
+});
+
 test("a commit that fails is reported", async () => {
   const work = transaction((tx) => sql`insert into late values (1), (1)`.execute(tx));
   await assert.rejects(work, (error) => isDuplicate(error, "late_id_key"));

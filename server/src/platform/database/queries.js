@@ -27,8 +27,8 @@ export const queriesOn = (pool) =>
  * Runs `work(db)` in a transaction. Unlike Kysely's own, it sends a statement without waiting for the one
  * before, so statements that are started together share one round trip.
  */
-export async function inTransaction(pool, work) {
-  const client = await pool.connect();
+export async function inTransaction(connect, work) {
+  const client = await connect();
   let isOpen = true;
   const connection = {
     query: (text, values) =>
